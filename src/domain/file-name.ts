@@ -1,0 +1,9 @@
+// At 4 UTF-8 bytes per code point, this stays under the file systems' limit of 255 bytes.
+const MAX_CODE_POINT_COUNT = 60;
+
+/** Returns `name` as one path segment that is valid on iOS and Android. A long name keeps its end, with the extension. */
+export function sanitizeFileName(name: string): string {
+  const safeName = name.replace(/[\u0000-\u001f\u007f/\\:*?"<>|%#]+/g, '-');
+  const shortName = [...safeName].slice(-MAX_CODE_POINT_COUNT).join('');
+  return shortName.replace(/^[-.\s]+/, '').trimEnd() || 'file';
+}

@@ -1,0 +1,12 @@
+import type { z } from 'zod';
+
+import { AppError } from './failure';
+
+/** Validates data from the platform. The error omits `data`, which can hold keys or row values. */
+export function parseResponse<Output>(schema: z.ZodType<Output>, data: unknown): Output {
+  const result = schema.safeParse(data);
+  if (!result.success) {
+    throw new AppError({ kind: 'malformedResponse' });
+  }
+  return result.data;
+}
