@@ -1,0 +1,1 @@
+export { ProjectHomeScreen as default } from '@/features/project-home/project-home-screen';

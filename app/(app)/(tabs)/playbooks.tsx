@@ -1,0 +1,1 @@
+export { PlaybooksScreen as default } from '@/features/playbooks/playbooks-screen';

@@ -1,0 +1,1 @@
+export { SqlEditorScreen as default } from '@/features/sql-editor/sql-editor-screen';

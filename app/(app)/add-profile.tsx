@@ -1,0 +1,1 @@
+export { AddProfileScreen as default } from '@/features/profiles/add-profile-screen';

@@ -1,0 +1,1 @@
+export { TableDetailScreen as default } from '@/features/tables/table-detail-screen';

@@ -1,0 +1,1 @@
+export { ReplaceTokenScreen as default } from '@/features/profiles/replace-token-screen';

@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { openURL } from 'expo-linking';
+
+import type { Services } from '@/services';
+
+import { deviceAppLifecycle } from './app-lifecycle';
+import { deviceAppSwitcherPrivacy } from './app-switcher-privacy';
+import { deviceAuthenticator } from './authenticator';
+import { createStoreBilling } from './billing/store-billing';
+import { storeBillingModule } from './billing/store-billing-module';
+import { deviceClipboard } from './clipboard';
+import { systemClock } from './clock';
+import { createDeviceConnectivity } from './connectivity';
+import { deviceHaptics } from './haptics';
+import { createDeviceSharing } from './sharing';
+import { secureTokenStore } from './token-store';
+
+export function createDeviceServices(): Services {
+  return {
+    appLifecycle: deviceAppLifecycle,
+    appSwitcherPrivacy: deviceAppSwitcherPrivacy,
+    appVersion: Constants.expoConfig?.version ?? 'unknown',
+    authenticator: deviceAuthenticator,
+    billing: createStoreBilling(storeBillingModule),
+    clipboard: deviceClipboard,
+    clock: systemClock,
+    connectivity: createDeviceConnectivity(),
+    createId: randomUUID,
+    haptics: deviceHaptics,
+    keyValueStore: AsyncStorage,
+    openUrl: async (url) => {
+      await openURL(url);
+    },
+    platformUrls: {
+      managementApiUrl: 'https://api.supabase.com',
+      getStorageApiUrl: (projectRef) => `https://${projectRef}.supabase.co/storage/v1`,
+    },
+    sharing: createDeviceSharing(),
+    tokenStore: secureTokenStore,
+  };
+}

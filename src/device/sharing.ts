@@ -1,0 +1,53 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+
+import { sanitizeFileName } from '@/domain/file-name';
+import type { Sharing } from '@/services';
+
+// On Android, shareAsync can resolve before the receiving app has read the file.
+const ANDROID_DELETION_DELAY_MS = 5 * 60_000;
+
+type TemporaryFile = { fileName: string; mimeType: string; writeFile: (file: File) => Promise<void> | void };
+
+function getShareDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared-files');
+}
+
+function deleteDirectory(directory: Directory): void {
+  if (directory.exists) {
+    directory.delete();
+  }
+}
+
+/** Has `writeFile` fill a temporary file, opens the share sheet with it and deletes it afterwards. */
+export async function shareTemporaryFile({ fileName, mimeType, writeFile }: TemporaryFile): Promise<void> {
+  const directory = new Directory(getShareDirectory(), randomUUID());
+  directory.create({ intermediates: true });
+  try {
+    const file = new File(directory, sanitizeFileName(fileName));
+    await writeFile(file);
+    await shareAsync(file.uri, { mimeType });
+  } catch (error) {
+    deleteDirectory(directory);
+    throw error;
+  }
+  if (Platform.OS === 'android') {
+    setTimeout(() => deleteDirectory(directory), ANDROID_DELETION_DELAY_MS);
+  } else {
+    deleteDirectory(directory);
+  }
+}
+
+export function createDeviceSharing(): Sharing {
+  // Files remain if the app was terminated while the share sheet was open.
+  deleteDirectory(getShareDirectory());
+  return {
+    async shareText(message) {
+      await Share.share({ message });
+    },
+    shareTextFile: ({ fileName, mimeType, content }) =>
+      shareTemporaryFile({ fileName, mimeType, writeFile: (file) => file.write(content) }),
+  };
+}

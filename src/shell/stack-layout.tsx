@@ -1,0 +1,7 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+/** A native stack whose screens draw their own headers. */
+export function StackLayout({ children }: { children?: ReactNode }): ReactNode {
+  return <Stack screenOptions={{ headerShown: false }}>{children}</Stack>;
+}

@@ -1,0 +1,75 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import type { HttpClient } from '@/api/http-client';
+import { createManagementClient } from '@/api/management-client';
+import { AppError } from '@/domain/failure';
+import type { Services } from '@/services';
+
+import { waitUntilUnlocked, type SessionStore } from './session';
+import type { Stores } from './stores';
+
+const DEFAULT_STALE_TIME_MS = 30_000;
+
+/** The Management API client and the query cache of one profile. No other profile shares them. */
+export type ProfileConnection = { profileId: string; client: HttpClient; queryClient: QueryClient };
+
+export type ProfileConnections = {
+  getConnection(profileId: string): ProfileConnection;
+  listConnections(): ProfileConnection[];
+  closeConnection(profileId: string): void;
+};
+
+/** Every request awaits this first: none starts while the app is locked, and none is queued while offline. */
+export async function waitForRequestClearance(session: SessionStore): Promise<void> {
+  await waitUntilUnlocked(session);
+  if (!session.getState().isOnline) {
+    throw new AppError({ kind: 'offline' });
+  }
+}
+
+export function createProfileConnections(
+  services: Services,
+  stores: Stores,
+  session: SessionStore,
+): ProfileConnections {
+  const connections = new Map<string, ProfileConnection>();
+
+  async function getToken(profileId: string): Promise<string> {
+    await waitForRequestClearance(session);
+    const profile = stores.profiles.getState().records.find(({ id }) => id === profileId);
+    const token = profile === undefined ? null : await services.tokenStore.getToken(profile.tokenRef);
+    if (token === null) {
+      throw new AppError({ kind: 'unauthorized' });
+    }
+    return token;
+  }
+
+  function createConnection(profileId: string): ProfileConnection {
+    const client = createManagementClient({
+      baseUrl: services.platformUrls.managementApiUrl,
+      clock: services.clock,
+      getToken: () => getToken(profileId),
+    });
+    // The HTTP client owns retries. The default networkMode would hold an offline mutation and send it on reconnect.
+    const queryClient = new QueryClient({
+      defaultOptions: {
+        queries: { retry: false, networkMode: 'always', staleTime: DEFAULT_STALE_TIME_MS, refetchOnWindowFocus: false },
+        mutations: { retry: false, networkMode: 'always', gcTime: 0 },
+      },
+    });
+    return { profileId, client, queryClient };
+  }
+
+  return {
+    getConnection(profileId) {
+      const connection = connections.get(profileId) ?? createConnection(profileId);
+      connections.set(profileId, connection);
+      return connection;
+    },
+    listConnections: () => [...connections.values()],
+    closeConnection(profileId) {
+      connections.get(profileId)?.queryClient.clear();
+      connections.delete(profileId);
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import type { Href } from 'expo-router';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AuthenticationMethod, LifecycleState } from '@/services';
+
+/** SQL that another screen asks the SQL Editor to load. With `projectRef`, the editor targets only that project. */
+export type EditorRequest = { sql: string; projectRef?: string; playbookId?: string };
+
+/** The unsaved input of a form that was open when the app locked. */
+export type InterruptedEdit = {
+  profileId: string;
+  /** Reopens the form. */
+  href: Href;
+  /** Names the edit for the user, for example "Row of public.orders". */
+  description: string;
+  draft: unknown;
+};
+
+/** State that lasts until the app restarts. */
+export type Session = {
+  /** The profile that the user selected; `getActiveProfile` also applies the tier limit. */
+  selectedProfileId: string | null;
+  activeProjectRef: string | null;
+  /** The only project that the Free tier may open, once one was opened. */
+  lockedProjectRef: string | null;
+  isLocked: boolean;
+  /** How many times the app has locked after being in the background. */
+  lockCount: number;
+  interruptedEdits: readonly InterruptedEdit[];
+  authenticationMethod: AuthenticationMethod;
+  isOnline: boolean;
+  lifecycleState: LifecycleState;
+  editorRequest: EditorRequest | null;
+};
+
+export type SessionStore = StoreApi<Session>;
+
+export function createSessionStore(): SessionStore {
+  return createStore<Session>(() => ({
+    selectedProfileId: null,
+    activeProjectRef: null,
+    lockedProjectRef: null,
+    isLocked: true,
+    lockCount: 0,
+    interruptedEdits: [],
+    authenticationMethod: 'none',
+    isOnline: true,
+    lifecycleState: 'active',
+    editorRequest: null,
+  }));
+}
+
+/** The caller checks the `openProject` access first. */
+export function activateProject(session: SessionStore, projectRef: string): void {
+  session.setState({ activeProjectRef: projectRef, lockedProjectRef: projectRef });
+}
+
+export function waitUntilUnlocked(session: SessionStore): Promise<void> {
+  if (!session.getState().isLocked) {
+    return Promise.resolve();
+  }
+  return new Promise((resolve) => {
+    const unsubscribe = session.subscribe(({ isLocked }) => {
+      if (!isLocked) {
+        unsubscribe();
+        resolve();
+      }
+    });
+  });
+}

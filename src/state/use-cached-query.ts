@@ -1,0 +1,40 @@
+import { useQuery, type QueryKey, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { useAppRuntime } from './app-runtime';
+import { useConnection } from './connection-context';
+import type { PersistedCollection } from './storage/persisted-collection';
+import type { CachedResponse } from './stores';
+
+export type CachedQuery<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching' | 'refetch'>;
+
+type CachedQueryOptions<Data> = Pick<UseQueryOptions<Data>, 'refetchInterval' | 'refetchOnMount'> & {
+  cache: PersistedCollection<CachedResponse<Data>>;
+  recordId: string;
+  queryKey: QueryKey;
+  fetchData: () => Promise<Data>;
+};
+
+/** A query whose last response is kept in `cache` and shown until a newer one arrives, also after a restart. */
+export function useCachedQuery<Data>({
+  cache,
+  recordId,
+  fetchData,
+  ...queryOptions
+}: CachedQueryOptions<Data>): CachedQuery<Data> {
+  const { storage } = useAppRuntime();
+  const { profileId } = useConnection();
+  const storedData = useStore(
+    cache,
+    ({ records }) => records.find((record) => record.profileId === profileId && record.id === recordId)?.data,
+  );
+  const { data, error, isFetching, refetch } = useQuery({
+    ...queryOptions,
+    queryFn: async () => {
+      const response = await fetchData();
+      cache.saveRecord({ id: recordId, profileId, data: response }).catch(() => storage.reportProblem('writeFailed'));
+      return response;
+    },
+  });
+  return { data: data ?? storedData, error, isFetching, refetch };
+}

@@ -1,0 +1,15 @@
+import { createContext, use, type ComponentType, type ReactNode } from 'react';
+import type { SwitchProps } from 'react-native';
+
+/** Replacements for native components that an entry point cannot render. The production entry passes none. */
+export type ComponentOverrides = {
+  /** Wraps all screens, inside the router's own provider. */
+  SafeAreaProvider?: ComponentType<{ children: ReactNode }>;
+  Switch?: ComponentType<SwitchProps>;
+};
+
+export const ComponentOverridesContext = createContext<ComponentOverrides>({});
+
+export function useComponentOverrides(): ComponentOverrides {
+  return use(ComponentOverridesContext);
+}

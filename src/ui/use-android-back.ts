@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While the caller is mounted and `isEnabled`, Android's back button calls `onBack` and does not navigate. */
+export function useAndroidBack(onBack: () => void, isEnabled = true): void {
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isEnabled) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
