@@ -1,0 +1,11 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  name: `${expo.name} Dev`,
+  slug: expo.slug,
+  version: expo.version,
+  scheme: expo.scheme,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  experiments: expo.experiments,
+  platforms: [...expo.platforms, 'web'],
+};

@@ -1,0 +1,6 @@
+import type { ComponentOverrides } from '@/ui/component-overrides';
+
+import { PreviewSafeArea } from './preview-safe-area';
+import { PreviewSwitch } from './preview-switch';
+
+export const PREVIEW_OVERRIDES: ComponentOverrides = { SafeAreaProvider: PreviewSafeArea, Switch: PreviewSwitch };

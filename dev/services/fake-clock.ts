@@ -1,0 +1,57 @@
+import type { Clock } from '@/services';
+
+export type FakeClock = Clock & {
+  /** Moves both clocks forward and runs the timers that become due. */
+  advanceTime(durationMs: number): void;
+  /** Changes only the wall clock, as the user can in the system settings. */
+  setTime(timeMs: number): void;
+  cancelTimers(): void;
+};
+
+type Timer = { dueTimeMs: number; callback: () => void; handle?: ReturnType<typeof setTimeout> };
+
+/** A clock that runs in real time and can also be advanced. */
+export function createFakeClock(): FakeClock {
+  const timers = new Set<Timer>();
+  let wallOffsetMs = 0;
+  let monotonicOffsetMs = 0;
+  const getMonotonicTime = (): number => Date.now() + monotonicOffsetMs;
+
+  function cancelTimer(timer: Timer): void {
+    clearTimeout(timer.handle);
+    timers.delete(timer);
+  }
+
+  function runTimer(timer: Timer): void {
+    if (timers.has(timer)) {
+      cancelTimer(timer);
+      timer.callback();
+    }
+  }
+
+  function scheduleTimer(timer: Timer): void {
+    clearTimeout(timer.handle);
+    timer.handle = setTimeout(() => runTimer(timer), Math.max(0, timer.dueTimeMs - getMonotonicTime()));
+  }
+
+  return {
+    getTime: () => Date.now() + wallOffsetMs,
+    getMonotonicTime,
+    startTimer(delayMs, callback) {
+      const timer: Timer = { dueTimeMs: getMonotonicTime() + delayMs, callback };
+      timers.add(timer);
+      scheduleTimer(timer);
+      return () => cancelTimer(timer);
+    },
+    advanceTime(durationMs) {
+      wallOffsetMs += durationMs;
+      monotonicOffsetMs += durationMs;
+      timers.forEach(scheduleTimer);
+      [...timers].filter(({ dueTimeMs }) => dueTimeMs <= getMonotonicTime()).forEach(runTimer);
+    },
+    setTime(timeMs) {
+      wallOffsetMs = timeMs - Date.now();
+    },
+    cancelTimers: () => timers.forEach(cancelTimer),
+  };
+}

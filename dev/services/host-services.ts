@@ -1,0 +1,32 @@
+import { Linking, Platform } from 'react-native';
+
+import type { Services } from '@/services';
+
+import { createBrowserClipboard } from '../preview/browser-clipboard';
+import { browserSharing } from '../preview/browser-sharing';
+
+/** Replaces the fakes that a person needs to be real with the phone's or the browser's own implementation. */
+export async function addHostServices(fakeServices: Services): Promise<Services> {
+  const openUrl = async (url: string): Promise<void> => void (await Linking.openURL(url));
+  if (Platform.OS === 'web') {
+    return {
+      ...fakeServices,
+      openUrl,
+      clipboard: createBrowserClipboard(fakeServices.clipboard),
+      sharing: browserSharing,
+    };
+  }
+  // Several device modules throw when a browser evaluates them.
+  const { createDeviceServices } = await import('@/device/create-device-services');
+  const { appLifecycle, authenticator, billing, clock, connectivity, platformUrls, tokenStore } = fakeServices;
+  return {
+    ...createDeviceServices(),
+    appLifecycle,
+    authenticator,
+    billing,
+    clock,
+    connectivity,
+    platformUrls,
+    tokenStore,
+  };
+}
