@@ -1,0 +1,17 @@
+const { availableParallelism } = require('node:os');
+
+const { createBrowserProject, createNodeProject, createPhoneProject } = require('./tests/support/jest-projects');
+
+module.exports = {
+  testTimeout: 60_000,
+  // Each worker has its own fake platform, and all of them share PostgreSQL's connection limit.
+  maxWorkers: Math.min(4, availableParallelism()),
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    createNodeProject('unit', ['src/**/*.test.ts'], { usesPlatform: false }),
+    createNodeProject('integration', ['tests/{api,database,platform}/**/*.test.ts']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    createBrowserProject('e2e', ['e2e/**/*.test.ts']),
+  ],
+};
