@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useAppRuntime } from '@/state/app-runtime';
-import type { StorageProblem } from '@/state/storage/record-storage';
+import type { StorageProblem } from '@/state/persistence/record-storage';
 import { Notice } from '@/ui/notice';
 
 const PROBLEM_TEXTS: Record<StorageProblem, { title: string; detail: string }> = {

@@ -5,7 +5,7 @@ import type { Services } from '@/services';
 
 import { createProfileConnections, type ProfileConnections } from './profile-connections';
 import { createSessionStore, type Session, type SessionStore } from './session';
-import { createRecordStorage, type RecordStorage } from './storage/record-storage';
+import { createRecordStorage, type RecordStorage } from './persistence/record-storage';
 import { createStores, type Stores } from './stores';
 
 /** The state of one launch of the app. */

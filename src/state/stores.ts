@@ -7,9 +7,9 @@ import { quotaCounterSchema, type QuotaCounter } from '@/domain/quota';
 import { entitlementSchema, FREE_ENTITLEMENT, type Entitlement } from '@/domain/tier';
 
 import { createSqlStores, loadSqlStores, type SqlStores } from './sql/sql-stores';
-import { createPersistedCollection, type PersistedCollection } from './storage/persisted-collection';
-import { createPersistedValue, type PersistedValue } from './storage/persisted-value';
-import type { RecordStorage } from './storage/record-storage';
+import { createPersistedCollection, type PersistedCollection } from './persistence/persisted-collection';
+import { createPersistedValue, type PersistedValue } from './persistence/persisted-value';
+import type { RecordStorage } from './persistence/record-storage';
 
 const settingsSchema = z.object({ isLockEnabled: z.boolean() });
 const projectLabelsSchema = z.object({ productionProjectRefs: z.array(z.string()) });

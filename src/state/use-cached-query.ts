@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useAppRuntime } from './app-runtime';
 import { useConnection } from './connection-context';
-import type { PersistedCollection } from './storage/persisted-collection';
+import type { PersistedCollection } from './persistence/persisted-collection';
 import type { CachedResponse } from './stores';
 
 export type CachedQuery<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching' | 'refetch'>;

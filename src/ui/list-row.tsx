@@ -60,7 +60,7 @@ export function ListRow({
     <>
       {leading}
       <Column isFlexible>
-        <Row gap="sm">
+        <Row wraps style={styles.titleRow}>
           <Text variant={titleVariant} color={isDisabled ? 'muted' : titleColor} numberOfLines={2} style={styles.title}>
             {title}
           </Text>
@@ -122,6 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 10,
   },
   pressed: { backgroundColor: colors.fill },
+  titleRow: { columnGap: 6 },
   title: { flexShrink: 1 },
   value: { maxWidth: '50%' },
   tile: {

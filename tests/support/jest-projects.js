@@ -49,7 +49,7 @@ function createPhoneProject(platform) {
     ...PLATFORM_OPTIONS,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/{acceptance,device,screens}/**/*.test.{ts,tsx}'],
+    testMatch: ['<rootDir>/tests/{acceptance,device,faults,screens}/**/*.test.{ts,tsx}'],
     transform: { [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(.pnpm|', '(.pnpm|lucide-react-native|@shopify/flash-list|@gorhom|p-limit|yocto-queue|'),

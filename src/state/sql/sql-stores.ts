@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { queryRunSchema, type QueryRun } from '@/domain/query-run';
 
-import { createPersistedCollection, type PersistedCollection } from '../storage/persisted-collection';
-import { createPersistedValue, type PersistedValue } from '../storage/persisted-value';
-import type { RecordStorage } from '../storage/record-storage';
+import { createPersistedCollection, type PersistedCollection } from '../persistence/persisted-collection';
+import { createPersistedValue, type PersistedValue } from '../persistence/persisted-value';
+import type { RecordStorage } from '../persistence/record-storage';
 
 export type SqlStores = {
   history: PersistedCollection<QueryRun>;

@@ -1,0 +1,23 @@
+/** Schemas that PostgreSQL or the platform creates and manages. */
+export const PLATFORM_SCHEMAS: readonly string[] = [
+  '_analytics',
+  '_realtime',
+  'auth',
+  'cron',
+  'extensions',
+  'graphql',
+  'graphql_public',
+  'information_schema',
+  'net',
+  'pg_catalog',
+  'pgbouncer',
+  'pgmq',
+  'pgsodium',
+  'pgsodium_masks',
+  'pgtle',
+  'realtime',
+  'storage',
+  'supabase_functions',
+  'supabase_migrations',
+  'vault',
+];
