@@ -3,12 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { Tag } from '../tag';
 import { Text } from '../text';
-import { formatCellPreview } from './grid-model';
+import { formatCellPreview, type GridCell } from './grid-model';
 
 /** NULL and empty text are tags, so that neither looks like the text "NULL". */
-export function CellValue({ value }: { value: string | null }): ReactNode {
+export function CellValue({ value }: { value: GridCell }): ReactNode {
   if (value === null) {
     return <Tag label="NULL" />;
+  }
+  if (typeof value === 'object') {
+    return <Tag label={value.tagLabel} tone="accent" />;
   }
   if (value === '') {
     return <Tag label="Empty" isOutlined />;

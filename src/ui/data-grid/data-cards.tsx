@@ -8,15 +8,19 @@ import { useContentPadding } from '../screen';
 import { Text } from '../text';
 import { createThemedStyles } from '../theme';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../tokens';
-import { describeRow, type GridColumn, type GridRow } from './grid-model';
+import { describeRow, type GridCell, type GridColumn, type GridRow } from './grid-model';
 import { CellPressable, RowPressable, type RowHandlers } from './grid-rows';
 
 const COLLAPSED_FIELD_COUNT = 8;
 
 type DataCardsProps = RowHandlers &
-  Pick<FlashListProps<GridRow>, 'refreshControl'> & { columns: readonly GridColumn[]; rows: readonly GridRow[] };
+  Pick<FlashListProps<GridRow<GridCell>>, 'refreshControl'> & {
+    columns: readonly GridColumn[];
+    rows: readonly GridRow<GridCell>[];
+    pageKey?: string;
+  };
 
-export function DataCards({ columns, rows, refreshControl, ...handlers }: DataCardsProps): ReactNode {
+export function DataCards({ columns, rows, pageKey, refreshControl, ...handlers }: DataCardsProps): ReactNode {
   const styles = useStyles();
   const [expandedRowIndex, setExpandedRowIndex] = useState<number | null>(null);
   // Where the whole card is the touch target, its fields can be denser.
@@ -24,7 +28,9 @@ export function DataCards({ columns, rows, refreshControl, ...handlers }: DataCa
 
   return (
     <FlashList
+      key={pageKey}
       data={rows}
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -7,7 +7,14 @@ import { useContentPadding } from '../screen';
 import { MAX_COMPACT_FONT_SCALE } from '../tokens';
 import { useRefreshControl } from '../use-refresh-control';
 import { DataCards } from './data-cards';
-import { computeColumnLayouts, describeRow, GRID_MARGIN, type GridColumn, type GridRow } from './grid-model';
+import {
+  computeColumnLayouts,
+  describeRow,
+  GRID_MARGIN,
+  type GridCell,
+  type GridColumn,
+  type GridRow,
+} from './grid-model';
 import { GridBodyRow, GridHeader, type RowHandlers } from './grid-rows';
 
 // The mounted columns change once per step of horizontal scrolling, and extend one step beyond each edge.
@@ -17,7 +24,9 @@ export type DataLayout = 'grid' | 'cards';
 
 type GridDataProps = RowHandlers & {
   columns: readonly GridColumn[];
-  rows: readonly GridRow[];
+  rows: readonly GridRow<GridCell>[];
+  /** A new value scrolls to the first row and keeps the horizontal position. */
+  pageKey?: string;
   onPressColumn?: (columnIndex: number) => void;
 };
 
@@ -34,6 +43,7 @@ export function DataGrid({
 function VirtualizedGrid({
   columns,
   rows,
+  pageKey,
   refreshControl,
   onPressColumn,
   ...handlers
@@ -46,8 +56,10 @@ function VirtualizedGrid({
 
   const layouts = computeColumnLayouts(columns, rows, viewportWidth, fontScale);
   const contentWidth = layouts.reduce((sum, { width }) => sum + width, 2 * GRID_MARGIN);
-  const windowStart = (scrollStepIndex - 1) * SCROLL_STEP;
-  const windowEnd = (scrollStepIndex + 2) * SCROLL_STEP + viewportWidth;
+  // Narrower rows can end before the last reported offset, and no scroll event has to follow.
+  const scrollOffset = Math.min(scrollStepIndex * SCROLL_STEP, contentWidth - viewportWidth);
+  const windowStart = scrollOffset - SCROLL_STEP;
+  const windowEnd = scrollOffset + viewportWidth + 2 * SCROLL_STEP;
   const visibleLayouts = layouts.filter(({ offset, width }) => offset + width > windowStart && offset < windowEnd);
 
   return (
@@ -61,7 +73,9 @@ function VirtualizedGrid({
       <View style={{ width: contentWidth }}>
         <GridHeader layouts={visibleLayouts} onPressColumn={onPressColumn} />
         <FlashList
+          key={pageKey}
           data={rows}
+          maintainVisibleContentPosition={{ disabled: true }}
           nestedScrollEnabled
           refreshControl={refreshControl}
           keyboardDismissMode="on-drag"

@@ -6,8 +6,10 @@ export type GridColumn = {
   sortDirection?: 'asc' | 'desc';
 };
 
-/** One value per column, as PostgreSQL's text. Null is SQL NULL. */
-export type GridRow = readonly (string | null)[];
+/** PostgreSQL's text of a value, null for SQL NULL, or a tag in place of a value that was not read. */
+export type GridCell = string | null | { tagLabel: string };
+
+export type GridRow<Cell extends GridCell = string | null> = readonly Cell[];
 
 export type ColumnLayout = { index: number; column: GridColumn; offset: number; width: number };
 
@@ -20,8 +22,13 @@ const MAX_CHARACTER_COUNT = 30;
 const MAX_NUMERIC_CHARACTER_COUNT = 60;
 const MAX_PREVIEW_LENGTH = 200;
 
-/** Returns `value` on one line. Long text is cut, because a native text view measures all of it. */
-export function formatCellPreview(value: string): string {
+function getCellText(cell: GridCell = null): string {
+  return typeof cell === 'string' ? cell : (cell?.tagLabel ?? 'NULL');
+}
+
+/** Returns the text of `cell` on one line. Long text is cut, because a native text view measures all of it. */
+export function formatCellPreview(cell: GridCell): string {
+  const value = getCellText(cell);
   const preview = value.length > MAX_PREVIEW_LENGTH ? `${value.slice(0, MAX_PREVIEW_LENGTH)}…` : value;
   return preview.replace(/\r\n|[\n\r]/g, '↵');
 }
@@ -29,7 +36,7 @@ export function formatCellPreview(value: string): string {
 /** Sizes each column for its content, then spreads any space that is left of `viewportWidth`. */
 export function computeColumnLayouts(
   columns: readonly GridColumn[],
-  rows: readonly GridRow[],
+  rows: readonly GridRow<GridCell>[],
   viewportWidth: number,
   fontScale: number,
 ): ColumnLayout[] {
@@ -38,7 +45,7 @@ export function computeColumnLayouts(
       column.name.length + (column.sortDirection ? 2 : 0),
       (column.typeName?.length ?? 0) * 0.8,
     );
-    const contentLength = rows.reduce((length, row) => Math.max(length, row[index]?.length ?? 0), headerLength);
+    const contentLength = rows.reduce((length, row) => Math.max(length, getCellText(row[index]).length), headerLength);
     const maxCharacterCount = column.isNumeric ? MAX_NUMERIC_CHARACTER_COUNT : MAX_CHARACTER_COUNT;
     const characterCount = Math.min(maxCharacterCount, Math.max(MIN_CHARACTER_COUNT, contentLength));
     return Math.ceil(characterCount * CHARACTER_WIDTH * fontScale) + 2 * CELL_PADDING;
@@ -57,9 +64,9 @@ export function computeColumnLayouts(
 }
 
 /** Returns the first values of `row` with their column names, for a screen reader. */
-export function describeRow(columns: readonly GridColumn[], row: GridRow): string {
+export function describeRow(columns: readonly GridColumn[], row: GridRow<GridCell>): string {
   return columns
     .slice(0, 6)
-    .map((column, index) => `${column.name} ${formatCellPreview(row[index] ?? 'NULL')}`)
+    .map((column, index) => `${column.name} ${formatCellPreview(row[index] ?? null)}`)
     .join(', ');
 }

@@ -9,7 +9,7 @@ import { Text } from '../text';
 import { createThemedStyles } from '../theme';
 import { TOUCH_TARGET_SIZE } from '../tokens';
 import { CellValue } from './cell-value';
-import { CELL_PADDING, formatCellPreview, type ColumnLayout, type GridRow } from './grid-model';
+import { CELL_PADDING, formatCellPreview, type ColumnLayout, type GridCell, type GridRow } from './grid-model';
 
 function getCellPosition({ offset, width }: ColumnLayout): ViewStyle {
   return { left: offset, width };
@@ -86,7 +86,7 @@ type CellPressableProps = RowHandlers & {
   rowIndex: number;
   columnIndex: number;
   columnName: string;
-  value: string | null;
+  value: GridCell;
   style: ViewStyle | (ViewStyle | false | undefined)[];
   /** Shown before the value. */
   children?: ReactNode;
@@ -106,7 +106,7 @@ export function CellPressable({
   const openCell = (): void => onOpenCell?.(rowIndex, columnIndex);
   const accessibilityProps = onPressRow
     ? ({ accessible: false, tabIndex: -1 } as const)
-    : ({ role: 'button', 'aria-label': `${columnName}: ${formatCellPreview(value ?? 'NULL')}` } as const);
+    : ({ role: 'button', 'aria-label': `${columnName}: ${formatCellPreview(value)}` } as const);
   return (
     <Pressable
       {...accessibilityProps}
@@ -121,7 +121,7 @@ export function CellPressable({
 }
 
 type GridBodyRowProps = RowHandlers & {
-  row: GridRow;
+  row: GridRow<GridCell>;
   rowIndex: number;
   description: string;
   layouts: readonly ColumnLayout[];
