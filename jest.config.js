@@ -10,8 +10,9 @@ module.exports = {
   projects: [
     createNodeProject('unit', ['src/**/*.test.ts'], { usesPlatform: false }),
     createNodeProject('integration', ['tests/{api,database,platform}/**/*.test.ts']),
-    createPhoneProject('ios'),
-    createPhoneProject('android'),
+    // Fault handling has no platform-specific code, so one preset runs it.
+    createPhoneProject('ios', ['acceptance', 'device', 'screens', 'faults']),
+    createPhoneProject('android', ['acceptance', 'device', 'screens']),
     createBrowserProject('e2e', ['e2e/**/*.test.ts']),
   ],
 };

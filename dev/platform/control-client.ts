@@ -16,8 +16,8 @@ export type PlatformControl = {
   /** Restores the demo data, and clears faults and the request log. */
   resetPlatform(): Promise<void>;
   addFault(fault: FaultInput): Promise<void>;
-  /** Also lets hanging requests continue. */
-  clearFaults(): Promise<void>;
+  /** Hanging requests continue, unless `discardsHangingRequests` is set. */
+  clearFaults(options?: { discardsHangingRequests: boolean }): Promise<void>;
   listRequests(filter?: RequestFilter): Promise<RecordedRequest[]>;
   clearRequests(): Promise<void>;
   /** Adds projects to the work account. Each has the ref `getProjectRef(name)`. */
@@ -39,7 +39,7 @@ export function createPlatformControl(platformUrl: string): PlatformControl {
     sendCommand,
     resetPlatform: () => sendCommand('/reset'),
     addFault: (fault) => sendCommand('/faults/add', fault),
-    clearFaults: () => sendCommand('/faults/clear'),
+    clearFaults: (options) => sendCommand('/faults/clear', options),
     listRequests: async (filter = {}) =>
       (await sendCommand<RecordedRequest[]>('/requests/list')).filter((request) => matchesFilter(request, filter)),
     clearRequests: () => sendCommand('/requests/clear'),

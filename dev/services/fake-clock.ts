@@ -5,10 +5,12 @@ export type FakeClock = Clock & {
   advanceTime(durationMs: number): void;
   /** Changes only the wall clock, as the user can in the system settings. */
   setTime(timeMs: number): void;
+  /** Returns true if a timer that was started with `delayMs` is pending. */
+  hasTimer(delayMs: number): boolean;
   cancelTimers(): void;
 };
 
-type Timer = { dueTimeMs: number; callback: () => void; handle?: ReturnType<typeof setTimeout> };
+type Timer = { delayMs: number; dueTimeMs: number; callback: () => void; handle?: ReturnType<typeof setTimeout> };
 
 /** A clock that runs in real time and can also be advanced. */
 export function createFakeClock(): FakeClock {
@@ -38,7 +40,7 @@ export function createFakeClock(): FakeClock {
     getTime: () => Date.now() + wallOffsetMs,
     getMonotonicTime,
     startTimer(delayMs, callback) {
-      const timer: Timer = { dueTimeMs: getMonotonicTime() + delayMs, callback };
+      const timer: Timer = { delayMs, dueTimeMs: getMonotonicTime() + delayMs, callback };
       timers.add(timer);
       scheduleTimer(timer);
       return () => cancelTimer(timer);
@@ -52,6 +54,7 @@ export function createFakeClock(): FakeClock {
     setTime(timeMs) {
       wallOffsetMs = timeMs - Date.now();
     },
+    hasTimer: (delayMs) => [...timers].some((timer) => timer.delayMs === delayMs),
     cancelTimers: () => timers.forEach(cancelTimer),
   };
 }

@@ -43,7 +43,8 @@ export function watchDevice(runtime: AppRuntime): Unsubscribe {
     services.connectivity.subscribe((isOnline) => {
       const wasOnline = session.getState().isOnline;
       session.setState({ isOnline });
-      if (isOnline && !wasOnline) {
+      // Offline, the refetch sends nothing and replaces each earlier failure with the offline state.
+      if (isOnline !== wasOnline) {
         refetchStaleQueries();
       }
     }),

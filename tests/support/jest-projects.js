@@ -39,7 +39,7 @@ function createBrowserProject(displayName, patterns) {
   return { ...createNodeProject(displayName, patterns), globalSetup: '<rootDir>/e2e/support/global-setup.ts' };
 }
 
-function createPhoneProject(platform) {
+function createPhoneProject(platform, directories) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [babelJest, babelOptions] = preset.transform[SOURCE_PATTERN];
   // jest-expo ignores experiments.reactCompiler; the caller flag enables it.
@@ -49,7 +49,7 @@ function createPhoneProject(platform) {
     ...PLATFORM_OPTIONS,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/{acceptance,device,faults,screens}/**/*.test.{ts,tsx}'],
+    testMatch: directories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.{ts,tsx}`),
     transform: { [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(.pnpm|', '(.pnpm|lucide-react-native|@shopify/flash-list|@gorhom|p-limit|yocto-queue|'),

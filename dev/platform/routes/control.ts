@@ -16,8 +16,11 @@ export function createControlRoutes(state: PlatformState): Router {
       state.faults.push(faultSchema.parse(request.body));
       response.end();
     })
-    .post('/control/faults/clear', (_request, response) => {
+    .post('/control/faults/clear', (request, response) => {
       state.faults = [];
+      if (z.object({ discardsHangingRequests: z.boolean().optional() }).parse(request.body).discardsHangingRequests) {
+        state.events.removeAllListeners('faultsCleared');
+      }
       state.events.emit('faultsCleared');
       response.end();
     })

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { profileLabelSchema, tokenInputSchema } from '@/domain/profile';
+import { OfflineBanner } from '@/shell/offline-banner';
 import { RestrictionState } from '@/shell/restriction-state';
 import { StorageProblemNotices } from '@/shell/storage-problem-notices';
 import { UnsavedEditGuard } from '@/shell/unsaved-edit-guard';
@@ -103,6 +104,7 @@ function ProfileForm({
     >
       <ScrollContent>
         {children}
+        <OfflineBanner detail="Connect to the internet to check your token." />
         <Column gap="lg" style={styles.fields}>
           <TextField
             label="Profile name"
