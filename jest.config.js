@@ -10,6 +10,7 @@ module.exports = {
   projects: [
     createNodeProject('unit', ['src/**/*.test.ts'], { usesPlatform: false }),
     createNodeProject('integration', ['tests/{api,database,platform}/**/*.test.ts']),
+    createNodeProject('native', ['tests/native/*.test.ts'], { usesPlatform: false }),
     // Fault handling has no platform-specific code, so one preset runs it.
     createPhoneProject('ios', ['acceptance', 'device', 'screens', 'faults']),
     createPhoneProject('android', ['acceptance', 'device', 'screens']),
