@@ -4,12 +4,15 @@ import type { ExecuteSql } from '@/domain/execute-sql';
 
 import { querySingleRow } from './query-rows';
 
+export const CONNECTION_COLUMNS = `
+  (select count(*) from pg_catalog.pg_stat_activity where backend_type = 'client backend')::int as "connectionCount",
+  pg_catalog.current_setting('max_connections')::int as "connectionLimit"`;
+
 // The provider defines database size as the sum over all databases of the cluster.
 const DATABASE_USAGE_QUERY = `
 select
   (select sum(pg_catalog.pg_database_size(datname)) from pg_catalog.pg_database)::text as "sizeBytes",
-  (select count(*) from pg_catalog.pg_stat_activity where backend_type = 'client backend')::int as "connectionCount",
-  pg_catalog.current_setting('max_connections')::int as "connectionLimit",
+  ${CONNECTION_COLUMNS},
   (select count(*) from pg_catalog.pg_tables where schemaname = 'public')::int as "publicTableCount"`;
 
 const databaseUsageSchema = z.object({

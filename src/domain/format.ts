@@ -66,3 +66,7 @@ export function formatRelativeTime(timeMs: number, nowMs: number): string {
 export function joinMetadata(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -18,7 +18,3 @@ export const memberSchema = z.object({
 
 export type Organization = z.infer<typeof organizationSchema>;
 export type Member = z.infer<typeof memberSchema>;
-
-export function formatPlanName(plan: string): string {
-  return plan.charAt(0).toUpperCase() + plan.slice(1);
-}

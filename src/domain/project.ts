@@ -33,3 +33,16 @@ export function sortProjectsByName(projects: readonly Project[]): Project[] {
     (left, right) => compareText(left.name.toLowerCase(), right.name.toLowerCase()) || compareText(left.ref, right.ref),
   );
 }
+
+/** Compares typed `text` with the project's name, ignoring what a phone keyboard changes: spacing and punctuation style. */
+export function matchesProjectName(project: Pick<Project, 'name'>, text: string): boolean {
+  const normalizeName = (name: string): string =>
+    name
+      .normalize('NFKC')
+      .replace(/[‘’]/g, "'")
+      .replace(/[“”]/g, '"')
+      .replace(/[–—]/g, '--')
+      .replace(/\s+/g, ' ')
+      .trim();
+  return normalizeName(text) === normalizeName(project.name);
+}

@@ -3,7 +3,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 import { listMembers } from '@/api/organizations';
-import { formatPlanName, type Organization } from '@/domain/organization';
+import { capitalizeText } from '@/domain/format';
+import type { Organization } from '@/domain/organization';
 import { OfflineBanner } from '@/shell/offline-banner';
 import { ProjectRow } from '@/shell/project-row';
 import { useCheckAccess } from '@/state/access';
@@ -62,7 +63,7 @@ function OrganizationDetails({ organization: { id, name, plan } }: { organizatio
 
   return (
     <Screen
-      header={<Header title={name} subtitle={plan === null ? 'Plan unavailable' : `${formatPlanName(plan)} plan`} />}
+      header={<Header title={name} subtitle={plan === null ? 'Plan unavailable' : `${capitalizeText(plan)} plan`} />}
     >
       <ScrollContent onRefresh={members.refetch}>
         {members.data && <OfflineBanner />}

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import Building2 from 'lucide-react-native/icons/building-2';
 import type { ReactNode } from 'react';
 
-import { formatCount } from '@/domain/format';
-import { formatPlanName } from '@/domain/organization';
+import { capitalizeText, formatCount } from '@/domain/format';
 import { OfflineBanner } from '@/shell/offline-banner';
 import { useOrganizations } from '@/state/organizations';
 import { useActiveProfile } from '@/state/profiles';
@@ -44,7 +43,7 @@ export function OrganizationsScreen(): ReactNode {
                     title={name}
                     titleVariant="bodyStrong"
                     subtitle={projects && formatCount(projects.filter(({ orgId }) => orgId === id).length, 'project')}
-                    value={plan === null ? 'Plan unavailable' : formatPlanName(plan)}
+                    value={plan === null ? 'Plan unavailable' : capitalizeText(plan)}
                     leading={<Avatar name={name} />}
                     onPress={() => router.navigate({ pathname: '/orgs/[id]', params: { id } })}
                   />

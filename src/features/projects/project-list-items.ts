@@ -1,5 +1,5 @@
-import { joinMetadata } from '@/domain/format';
-import { formatPlanName, type Organization } from '@/domain/organization';
+import { capitalizeText, joinMetadata } from '@/domain/format';
+import type { Organization } from '@/domain/organization';
 import type { Project } from '@/domain/project';
 
 export type ProjectListItem =
@@ -15,7 +15,7 @@ export function groupProjects(projects: readonly Project[], organizations: reado
   const knownGroups = organizations.flatMap(({ id, name, plan }) =>
     createGroup(
       id,
-      joinMetadata(name, plan && formatPlanName(plan)),
+      joinMetadata(name, plan && capitalizeText(plan)),
       projects.filter(({ orgId }) => orgId === id),
     ),
   );
