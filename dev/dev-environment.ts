@@ -10,6 +10,7 @@ import { createFakeServices, type FakeServiceOptions } from './services/create-f
 import { createEntitlement } from './services/fake-billing';
 import { createFakeClock, type FakeClock } from './services/fake-clock';
 import type { FakeDevice } from './services/fake-device';
+import { setQueryClock } from './services/query-timers';
 
 const PROFILE_LABELS: Record<DemoAccountName, string> = {
   work: 'Work',
@@ -37,6 +38,7 @@ export type DevEnvironment = {
 export function createDevEnvironment(options: Omit<FakeServiceOptions, 'clock'>): DevEnvironment {
   const { device, platformUrl } = options;
   const clock = createFakeClock();
+  setQueryClock(clock);
   const services = createFakeServices({ ...options, clock });
   const launchCount = createStore<number>(() => 1);
 

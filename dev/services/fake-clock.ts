@@ -7,7 +7,8 @@ export type FakeClock = Clock & {
   setTime(timeMs: number): void;
   /** Returns true if a timer that was started with `delayMs` is pending. */
   hasTimer(delayMs: number): boolean;
-  cancelTimers(): void;
+  /** Cancels all pending and future timers. */
+  stopTimers(): void;
 };
 
 type Timer = { delayMs: number; dueTimeMs: number; callback: () => void; handle?: ReturnType<typeof setTimeout> };
@@ -15,6 +16,7 @@ type Timer = { delayMs: number; dueTimeMs: number; callback: () => void; handle?
 /** A clock that runs in real time and can also be advanced. */
 export function createFakeClock(): FakeClock {
   const timers = new Set<Timer>();
+  let isStopped = false;
   let wallOffsetMs = 0;
   let monotonicOffsetMs = 0;
   const getMonotonicTime = (): number => Date.now() + monotonicOffsetMs;
@@ -41,8 +43,10 @@ export function createFakeClock(): FakeClock {
     getMonotonicTime,
     startTimer(delayMs, callback) {
       const timer: Timer = { delayMs, dueTimeMs: getMonotonicTime() + delayMs, callback };
-      timers.add(timer);
-      scheduleTimer(timer);
+      if (!isStopped) {
+        timers.add(timer);
+        scheduleTimer(timer);
+      }
       return () => cancelTimer(timer);
     },
     advanceTime(durationMs) {
@@ -55,6 +59,9 @@ export function createFakeClock(): FakeClock {
       wallOffsetMs = timeMs - Date.now();
     },
     hasTimer: (delayMs) => [...timers].some((timer) => timer.delayMs === delayMs),
-    cancelTimers: () => timers.forEach(cancelTimer),
+    stopTimers() {
+      isStopped = true;
+      timers.forEach(cancelTimer);
+    },
   };
 }

@@ -97,6 +97,7 @@ export function describeWriteFaults(operations: WriteOperation[]) {
 
     test('reports each fault in turn after one request, and then succeeds', async () => {
       const app = await operation.prepareScreen();
+      await screen.findByRole('button', { name: operation.buttonName });
       await app.setDeviceState({ isOnline: false });
       await screen.findByRole('button', { name: operation.buttonName, disabled: true });
       await app.setDeviceState({ isOnline: true });

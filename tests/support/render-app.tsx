@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
 
 import { act, cleanup, render, screen } from '@testing-library/react-native';
-import { timeoutManager } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 
 import type { Tier } from '@/domain/tier';
@@ -24,14 +22,6 @@ type RenderOptions = AppOptions & {
 
 let currentEnvironment: DevEnvironment | undefined;
 
-// Cache eviction timers must not keep the test process alive.
-timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout,
-  clearInterval,
-});
-
 // Importing this module resets the fake platform before each test, so faults can be added before `renderApp`.
 beforeEach(() => platform.resetPlatform());
 
@@ -39,7 +29,7 @@ afterEach(async () => {
   // Requests that the app has not sent yet must not reach the next test.
   await act(() => currentEnvironment?.device.setState({ isOnline: false }));
   await cleanup();
-  currentEnvironment?.clock.cancelTimers();
+  currentEnvironment?.clock.stopTimers();
 });
 
 /** Renders the real `Root` with fake services, against this worker's fake platform. */

@@ -11,6 +11,12 @@ export function pressButton(name: Name) {
   return pressControl('button', name);
 }
 
+export async function pressButtons(...names: Name[]) {
+  for (const name of names) {
+    await pressButton(name);
+  }
+}
+
 export function selectTab(name: Name) {
   return pressControl('tab', name);
 }
