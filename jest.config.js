@@ -8,7 +8,7 @@ module.exports = {
   maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    createNodeProject('unit', ['src/**/*.test.ts'], { usesPlatform: false }),
+    createNodeProject('unit', ['{src,tests/contract}/**/*.test.ts'], { usesPlatform: false }),
     createNodeProject('integration', ['tests/{api,database,platform}/**/*.test.ts']),
     createNodeProject('native', ['tests/native/*.test.ts'], { usesPlatform: false }),
     // Fault handling has no platform-specific code, so one preset runs it.
