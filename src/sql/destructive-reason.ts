@@ -1,48 +1,100 @@
-import { getVerb, hasKeyword, isDataModifying, splitLevels } from './commands';
+import { hasDropAction } from './alter-actions';
+import {
+  findValueIndex,
+  getValue,
+  getVerb,
+  hasKeyword,
+  isDataModifying,
+  splitLevels,
+  storesBody,
+  type Level,
+} from './commands';
+import { parseDoBlock, readDynamicSql } from './do-block';
 import { tokenizeSql, type Token } from './lexer';
 import { splitStatements } from './split-statements';
+import { readIdentifier, readLiteral } from './token-text';
 
 export type DestructiveReason = 'drop' | 'truncate' | 'deleteWithoutWhere' | 'updateWithoutWhere' | 'dynamicSql';
 
-const ANALYZE_KEYWORDS = ['analyze', 'analyse'];
-const EXPLAIN_PREFIX_VALUES = ['explain', 'verbose', '(', ')', ...ANALYZE_KEYWORDS];
-const KEYWORDS_BEFORE_NAME = ['add', 'column', 'rename', 'to', 'table', 'exists', 'alter', '.'];
-const KEYWORDS_BEFORE_BLOCK_STATEMENT = ['begin', 'then', 'else', 'loop', 'in'];
+export type AnalysisScope = {
+  /** The text that the tokens refer to. */
+  text: string;
+  /** The reason of each statement that the script has prepared so far, by name. */
+  preparedReasons: Map<string | null, DestructiveReason | null>;
+  /** How many DO blocks enclose the text. */
+  depth: number;
+};
 
-/** Returns why running `statement`, a token list of `text`, destroys data, or null if it does not. */
-export function findDestructiveReason(text: string, statement: readonly Token[]): DestructiveReason | null {
-  const [topLevel = [], ...nestedLevels] = splitLevels(statement);
-  const verb = topLevel[0]?.value;
+// Bounds the recursion, and how often one character is scanned. A deeper block counts as unreadable.
+const MAX_BLOCK_DEPTH = 4;
+const ANALYZE_KEYWORDS = ['analyze', 'analyse'];
+const FALSE_OPTION_PATTERN = /^(false|off|0)$/i;
+
+/** Returns why running `statement` destroys data, or null if it does not. */
+export function findDestructiveReason(
+  scope: AnalysisScope,
+  statement: readonly Token[],
+  levels = splitLevels(statement),
+): DestructiveReason | null {
+  const verb = getValue(statement, 0);
   switch (verb) {
     case 'drop':
     case 'truncate':
       return verb;
     case 'alter':
-      return hasDropAction(topLevel) ? 'drop' : null;
+      return hasDropAction(levels[0].tokens) ? 'drop' : null;
     case 'do':
-      return findReasonInBlock(text, topLevel);
+      return findReasonInBlock(scope, statement);
     case 'explain': {
-      const command = topLevel.slice(topLevel.findIndex(({ value }) => !EXPLAIN_PREFIX_VALUES.includes(value)));
-      const isExecuted = statement.some(({ value }) => ANALYZE_KEYWORDS.includes(value));
-      return isExecuted ? findUnfilteredWrite([command, ...nestedLevels]) : null;
+      const command = getExecutedCommand(scope.text, statement);
+      return findReasonInCommand(scope, command, splitLevels(command));
     }
-    case 'prepare':
-      return findUnfilteredWrite([
-        topLevel.slice(topLevel.findIndex(({ value }) => value === 'as') + 1),
-        ...nestedLevels,
-      ]);
+    case 'prepare': {
+      const command = getPreparedCommand(statement);
+      scope.preparedReasons.set(readIdentifier(scope.text, statement[1]), findUnfilteredWrite(splitLevels(command)));
+      return null;
+    }
     default:
-      return findUnfilteredWrite([topLevel, ...nestedLevels]);
+      return storesBody(statement) ? null : findReasonInCommand(scope, statement, levels);
   }
 }
 
-function hasDropAction(level: readonly Token[]): boolean {
-  return level.some(
-    ({ value }, index) => value === 'drop' && !KEYWORDS_BEFORE_NAME.includes(level[index - 1]?.value ?? ''),
-  );
+export function getPreparedCommand(statement: readonly Token[]): Token[] {
+  return statement.slice(findValueIndex(statement, ['as'], 0) + 1);
 }
 
-function findUnfilteredWrite(levels: readonly Token[][]): DestructiveReason | null {
+/** Returns the command of an EXPLAIN `statement` if ANALYZE runs it, and no tokens otherwise. */
+function getExecutedCommand(text: string, statement: readonly Token[]): Token[] {
+  if (ANALYZE_KEYWORDS.includes(getValue(statement, 1))) {
+    return statement.slice(getValue(statement, 2) === 'verbose' ? 3 : 2);
+  }
+  if (getValue(statement, 1) !== '(') {
+    return [];
+  }
+  const closingIndex = findValueIndex(statement, [')'], 1);
+  const options = statement.slice(2, closingIndex);
+  const analyzeIndex = options.findLastIndex((token) => ANALYZE_KEYWORDS.includes(readIdentifier(text, token) ?? ''));
+  const argument = options[analyzeIndex + 1];
+  const argumentText =
+    argument &&
+    (readIdentifier(text, argument) ?? readLiteral(text, argument) ?? text.slice(argument.start, argument.end));
+  return analyzeIndex === -1 || FALSE_OPTION_PATTERN.test(argumentText ?? '') ? [] : statement.slice(closingIndex + 1);
+}
+
+function findReasonInCommand(
+  scope: AnalysisScope,
+  command: readonly Token[],
+  levels: readonly Level[],
+): DestructiveReason | null {
+  // CREATE TABLE … AS EXECUTE also runs a prepared statement.
+  const verbIndex = getValue(command, 0) === 'create' ? findValueIndex(command, ['as'], 0) + 1 : 0;
+  if (getValue(command, verbIndex) === 'execute') {
+    return scope.preparedReasons.get(readIdentifier(scope.text, command[verbIndex + 1])) ?? null;
+  }
+  return findUnfilteredWrite(levels);
+}
+
+function findUnfilteredWrite(levels: readonly Level[]): DestructiveReason | null {
   const verbs = levels.filter((level) => isDataModifying(level) && !hasKeyword(level, 'where')).map(getVerb);
   if (verbs.includes('delete')) {
     return 'deleteWithoutWhere';
@@ -50,24 +102,25 @@ function findUnfilteredWrite(levels: readonly Token[][]): DestructiveReason | nu
   return verbs.includes('update') ? 'updateWithoutWhere' : null;
 }
 
-function findReasonInBlock(text: string, statement: readonly Token[]): DestructiveReason | null {
-  const bodyToken = statement.find(({ kind }) => kind === 'dollarString');
-  if (bodyToken === undefined) {
+function findReasonInBlock(scope: AnalysisScope, statement: readonly Token[]): DestructiveReason | null {
+  const block = scope.depth < MAX_BLOCK_DEPTH ? parseDoBlock(scope.text, statement) : null;
+  if (block === null) {
     return 'dynamicSql';
   }
-  const delimiterLength = text.indexOf('$', bodyToken.start + 1) + 1 - bodyToken.start;
-  const body = text.slice(bodyToken.start + delimiterLength, bodyToken.end - delimiterLength);
-  for (const tokens of splitStatements(tokenizeSql(body))) {
-    for (const [index, token] of tokens.entries()) {
-      if (index > 0 && !KEYWORDS_BEFORE_BLOCK_STATEMENT.includes(tokens[index - 1]?.value ?? '')) {
-        continue;
-      }
-      const isDynamic = token.value === 'execute' || token.value === 'do';
-      const reason = isDynamic ? 'dynamicSql' : findDestructiveReason(body, tokens.slice(index));
-      if (reason !== null) {
-        return reason;
-      }
-    }
-  }
-  return null;
+  const blockScope = { ...scope, text: block.body, depth: scope.depth + 1 };
+  const reasons = block.commands.map((command) =>
+    getValue(command, 0) === 'execute'
+      ? findReasonInDynamicSql(blockScope, command)
+      : findDestructiveReason(blockScope, command),
+  );
+  return reasons.find((reason) => reason !== null) ?? null;
+}
+
+function findReasonInDynamicSql(scope: AnalysisScope, command: readonly Token[]): DestructiveReason | null {
+  const { sql, isComplete } = readDynamicSql(scope.text, command);
+  const reason = splitStatements(tokenizeSql(sql))
+    .map((statement) => findDestructiveReason({ ...scope, text: sql }, statement))
+    .find((candidate) => candidate !== null);
+  // The computed part can add a WHERE clause, but it cannot undo a DROP or a TRUNCATE.
+  return isComplete || reason === 'drop' || reason === 'truncate' ? (reason ?? null) : 'dynamicSql';
 }

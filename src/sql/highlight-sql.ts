@@ -1,11 +1,17 @@
 import { COMMON_KEYWORDS, TYPE_NAMES } from './keywords';
-import { tokenizeSql, type Token } from './lexer';
+import { tokenizeSql, type TextRange, type Token } from './lexer';
 
-export type SyntaxCategory = 'plain' | 'keyword' | 'function' | 'string' | 'number' | 'comment';
+export type SyntaxCategory = 'plain' | 'keyword' | 'function' | 'string' | 'number' | 'comment' | 'marked';
 export type SyntaxSpan = { category: SyntaxCategory; start: number; text: string };
 
+type HighlightOptions = {
+  /** The text beyond it stays plain. */
+  maxLength?: number;
+  markedRange?: TextRange | null;
+};
+
 /** Returns consecutive spans whose texts concatenate to `text`. */
-export function highlightSql(text: string): SyntaxSpan[] {
+export function highlightSql(text: string, { maxLength, markedRange }: HighlightOptions = {}): SyntaxSpan[] {
   const spans: SyntaxSpan[] = [];
   let offset = 0;
   function appendSpan(category: SyntaxCategory, end: number): void {
@@ -14,15 +20,22 @@ export function highlightSql(text: string): SyntaxSpan[] {
       offset = end;
     }
   }
+  function appendText(category: SyntaxCategory, end: number): void {
+    if (markedRange) {
+      appendSpan(category, Math.min(end, markedRange.start));
+      appendSpan('marked', Math.min(end, markedRange.end));
+    }
+    appendSpan(category, end);
+  }
 
-  for (const token of tokenizeSql(text)) {
+  for (const token of tokenizeSql(text.slice(0, maxLength))) {
     const category = getSyntaxCategory(text, token);
     if (category !== 'plain') {
-      appendSpan('plain', token.start);
-      appendSpan(category, token.end);
+      appendText('plain', token.start);
+      appendText(category, token.end);
     }
   }
-  appendSpan('plain', text.length);
+  appendText('plain', text.length);
   return spans;
 }
 

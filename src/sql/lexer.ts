@@ -1,12 +1,13 @@
 type TokenKind = 'word' | 'quotedIdentifier' | 'string' | 'dollarString' | 'number' | 'comment' | 'symbol';
 
-export type Token = {
+/** UTF-16 offsets into a text; `end` is exclusive. */
+export type TextRange = { start: number; end: number };
+
+export type Token = TextRange & {
   kind: TokenKind;
-  /** UTF-16 offsets into the text; `end` is exclusive. */
-  start: number;
-  end: number;
-  /** The lowercase text of a word, or the character of a symbol. Empty for the other kinds. */
+  /** The lowercase text of a word, or the character of a symbol. Empty otherwise, also for a name after a dot. */
   value: string;
+  isUnterminated?: true;
 };
 
 // PostgreSQL treats every non-ASCII character as a letter.
@@ -14,55 +15,79 @@ const WORD_PATTERN = /[A-Za-z_\u0080-\uffff][\w$\u0080-\uffff]*/y;
 const NUMBER_PATTERN = /\d[\d_]*(?:\.(?!\.)\d*)?(?:[eE][+-]?\d+)?/y;
 const DOLLAR_DELIMITER_PATTERN = /\$(?:[A-Za-z_\u0080-\uffff][\w\u0080-\uffff]*)?\$/y;
 const LINE_COMMENT_PATTERN = /--[^\n\r]*/y;
-const WHITESPACE = ' \t\n\r\f\v';
+const REST_OF_LINE_PATTERN = /[^\n\r]*/y;
+const UNTERMINATED = -1;
 
 /** Splits `text` as PostgreSQL's scanner does, omitting whitespace. An unterminated token ends with the text. */
 export function tokenizeSql(text: string): Token[] {
   const tokens: Token[] = [];
+  let isAfterDot = false;
   let offset = 0;
   while (offset < text.length) {
-    if (WHITESPACE.includes(text.charAt(offset))) {
+    if (isWhitespace(text[offset])) {
       offset += 1;
-    } else {
-      const token = readToken(text, offset);
-      tokens.push(token);
-      offset = token.end;
+      continue;
     }
+    const token = readToken(text, offset, WORD_PATTERN);
+    if (isAfterDot && token.kind === 'word') {
+      token.value = '';
+    }
+    if (token.kind !== 'comment') {
+      isAfterDot = token.value === '.';
+    }
+    tokens.push(token);
+    offset = token.end;
   }
   return tokens;
 }
 
-function readToken(text: string, start: number): Token {
+/** Reads the token at `start`. `wordPattern` is sticky and matches an unquoted word. */
+export function readToken(text: string, start: number, wordPattern: RegExp): Token {
   const character = text.charAt(start);
-  const nextCharacter = text.charAt(start + 1);
-  if ((character === 'e' || character === 'E') && nextCharacter === "'") {
-    return { kind: 'string', start, end: findEscapeStringEnd(text, start + 1), value: '' };
-  }
-  const wordEnd = findMatchEnd(WORD_PATTERN, text, start);
-  if (wordEnd > start) {
-    return { kind: 'word', start, end: wordEnd, value: text.slice(start, wordEnd).toLowerCase() };
+  if (character >= 'A') {
+    if ((character === 'e' || character === 'E') && text[start + 1] === "'") {
+      return createToken(text, 'string', start, findEscapeStringEnd(text, start + 1));
+    }
+    const end = findMatchEnd(wordPattern, text, start);
+    if (end > start) {
+      return { kind: 'word', start, end, value: text.slice(start, end).toLowerCase() };
+    }
   }
   if (character === "'" || character === '"') {
     const kind = character === "'" ? 'string' : 'quotedIdentifier';
-    return { kind, start, end: findQuotedEnd(text, start, character), value: '' };
+    return createToken(text, kind, start, findQuotedEnd(text, start, character));
   }
   if (character >= '0' && character <= '9') {
-    return { kind: 'number', start, end: findMatchEnd(NUMBER_PATTERN, text, start), value: '' };
+    return createToken(text, 'number', start, findMatchEnd(NUMBER_PATTERN, text, start));
   }
-  if (character === '-' && nextCharacter === '-') {
-    return { kind: 'comment', start, end: findMatchEnd(LINE_COMMENT_PATTERN, text, start), value: '' };
+  if (character === '-' && text[start + 1] === '-') {
+    return createToken(text, 'comment', start, findLineEnd(text, start));
   }
-  if (character === '/' && nextCharacter === '*') {
-    return { kind: 'comment', start, end: findBlockCommentEnd(text, start), value: '' };
+  if (character === '/' && text[start + 1] === '*') {
+    return createToken(text, 'comment', start, findBlockCommentEnd(text, start));
   }
   const delimiterEnd = character === '$' ? findMatchEnd(DOLLAR_DELIMITER_PATTERN, text, start) : start;
   if (delimiterEnd > start) {
     const delimiter = text.slice(start, delimiterEnd);
     const closingOffset = text.indexOf(delimiter, delimiterEnd);
-    const end = closingOffset === -1 ? text.length : closingOffset + delimiter.length;
-    return { kind: 'dollarString', start, end, value: '' };
+    const end = closingOffset === -1 ? UNTERMINATED : closingOffset + delimiter.length;
+    return createToken(text, 'dollarString', start, end);
   }
   return { kind: 'symbol', start, end: start + 1, value: character };
+}
+
+export function findLineEnd(text: string, start: number): number {
+  return findMatchEnd(REST_OF_LINE_PATTERN, text, start);
+}
+
+function createToken(text: string, kind: TokenKind, start: number, end: number): Token {
+  return end === UNTERMINATED
+    ? { kind, start, end: text.length, value: '', isUnterminated: true }
+    : { kind, start, end, value: '' };
+}
+
+function isWhitespace(character = ''): boolean {
+  return character === ' ' || (character <= '\r' && character >= '\t');
 }
 
 /** Returns the end of the match of `stickyPattern` at `start`, or `start` if there is none. */
@@ -76,7 +101,7 @@ function findQuotedEnd(text: string, start: number, quote: string): number {
   while (offset !== -1 && text[offset + 1] === quote) {
     offset = text.indexOf(quote, offset + 2);
   }
-  return offset === -1 ? text.length : offset + 1;
+  return offset === -1 ? UNTERMINATED : offset + 1;
 }
 
 function findEscapeStringEnd(text: string, quoteOffset: number): number {
@@ -94,14 +119,14 @@ function findEscapeStringEnd(text: string, quoteOffset: number): number {
       offset += 1;
     }
   }
-  return text.length;
+  return UNTERMINATED;
 }
 
 /** A string continues, with the same escape rules, at a quote that follows whitespace with a line break. */
 function findStringContinuation(text: string, start: number): number | null {
   let hasLineBreak = false;
   let offset = findMatchEnd(LINE_COMMENT_PATTERN, text, start);
-  while (offset < text.length && WHITESPACE.includes(text.charAt(offset))) {
+  while (isWhitespace(text[offset])) {
     hasLineBreak ||= text[offset] === '\n' || text[offset] === '\r';
     offset = findMatchEnd(LINE_COMMENT_PATTERN, text, offset + 1);
   }
@@ -122,5 +147,5 @@ function findBlockCommentEnd(text: string, start: number): number {
       offset += 1;
     }
   }
-  return offset;
+  return depth === 0 ? offset : UNTERMINATED;
 }

@@ -1,3 +1,5 @@
+import { RESERVED_KEYWORDS } from './keywords';
+
 function assertNoNul(parameterName: string, text: string): void {
   const index = text.indexOf('\0');
   if (index !== -1) {
@@ -8,6 +10,12 @@ function assertNoNul(parameterName: string, text: string): void {
 export function quoteIdentifier(identifier: string): string {
   assertNoNul('identifier', identifier);
   return `"${identifier.replaceAll('"', '""')}"`;
+}
+
+/** Quotes `identifier` only where PostgreSQL's `quote_ident` does, for text that the user reads and edits. */
+export function quoteIdentifierIfNeeded(identifier: string): string {
+  const isPlain = /^[a-z_][a-z0-9_]*$/.test(identifier) && !RESERVED_KEYWORDS.has(identifier);
+  return isPlain ? identifier : quoteIdentifier(identifier);
 }
 
 export function quoteQualifiedName(schema: string, name: string): string {

@@ -1,3 +1,4 @@
+import { storesBody } from './commands';
 import type { Token } from './lexer';
 
 /** Groups `tokens` into non-empty statements, without comments or separating semicolons. */
@@ -15,14 +16,13 @@ export function splitStatements(tokens: readonly Token[]): Token[][] {
       statement = [];
       continue;
     }
-    const previousValue = statement[statement.length - 1]?.value;
     if (token.value === '(') {
       parenthesisDepth += 1;
     } else if (token.value === ')') {
       parenthesisDepth = Math.max(0, parenthesisDepth - 1);
-    } else if (token.value === 'atomic' && previousValue === 'begin' && parenthesisDepth === 0) {
-      isInAtomicBody = isRoutineDefinition(statement);
-    } else if (token.value === 'end' && (previousValue === ';' || previousValue === 'atomic')) {
+    } else if (token.value === 'atomic' && statement.at(-1)?.value === 'begin' && parenthesisDepth === 0) {
+      isInAtomicBody = storesBody(statement);
+    } else if (token.value === 'end' && (statement.at(-1)?.value === ';' || endsWithBeginAtomic(statement))) {
       // The END of a CASE expression never starts a statement.
       isInAtomicBody = false;
     }
@@ -34,7 +34,6 @@ export function splitStatements(tokens: readonly Token[]): Token[][] {
   return statements;
 }
 
-function isRoutineDefinition(statement: readonly Token[]): boolean {
-  const objectType = statement[statement[1]?.value === 'or' ? 3 : 1]?.value;
-  return statement[0]?.value === 'create' && (objectType === 'function' || objectType === 'procedure');
+function endsWithBeginAtomic(statement: readonly Token[]): boolean {
+  return statement.at(-2)?.value === 'begin' && statement.at(-1)?.value === 'atomic';
 }

@@ -1,0 +1,40 @@
+import { getValue } from './commands';
+import type { Token } from './lexer';
+
+const TWO_WORD_OBJECT_TYPES = ['foreign', 'materialized', 'operator'];
+
+/**
+ * Returns true if the top level `tokens` of an ALTER statement have a DROP action.
+ * DROP is not reserved, so it counts only where an action can start.
+ */
+export function hasDropAction(tokens: readonly Token[]): boolean {
+  const firstActionIndex = findFirstActionIndex(tokens);
+  return tokens.some(
+    (_, index) => (index === firstActionIndex || getValue(tokens, index - 1) === ',') && isDropAction(tokens, index),
+  );
+}
+
+function findFirstActionIndex(tokens: readonly Token[]): number {
+  let index = TWO_WORD_OBJECT_TYPES.includes(getValue(tokens, 1)) ? 3 : 2;
+  if (getValue(tokens, index) === 'if' && getValue(tokens, index + 1) === 'exists') {
+    index += 2;
+  }
+  if (getValue(tokens, index) === 'only') {
+    index += 1;
+  }
+  index += 1;
+  // USING names the index method of an operator family.
+  while (['.', 'using'].includes(getValue(tokens, index))) {
+    index += 2;
+  }
+  return ['*', ')'].includes(getValue(tokens, index)) ? index + 1 : index;
+}
+
+function isDropAction(tokens: readonly Token[], actionIndex: number): boolean {
+  let index = actionIndex;
+  if (getValue(tokens, index) === 'alter') {
+    index += getValue(tokens, index + 1) === 'column' ? 3 : 2;
+  }
+  const hasOperand = index + 1 < tokens.length && getValue(tokens, index + 1) !== ',';
+  return getValue(tokens, index) === 'drop' && hasOperand;
+}
