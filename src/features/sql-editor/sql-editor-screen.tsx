@@ -1,116 +1,137 @@
-import { useMutation } from '@tanstack/react-query';
-import Database from 'lucide-react-native/icons/database';
-import Play from 'lucide-react-native/icons/play';
+import { router } from 'expo-router';
+import History from 'lucide-react-native/icons/history';
+import Lock from 'lucide-react-native/icons/lock';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 
-import { getDisabledReason } from '@/domain/access';
-import { formatCount } from '@/domain/format';
-import type { Project } from '@/domain/project';
+import { getDisabledReason, isLockedByTier } from '@/domain/access';
 import { OfflineBanner } from '@/shell/offline-banner';
-import { WriteTarget } from '@/shell/project-labels';
 import { QuotaMeter } from '@/shell/quota-meter';
-import { openPaywall, useAccess } from '@/state/access';
-import { useAppRuntime } from '@/state/app-runtime';
-import { useActiveProject } from '@/state/projects';
-import { runUserSql } from '@/state/sql/run-user-sql';
+import { useCheckAccess } from '@/state/access';
+import { useAppRuntime, useSession } from '@/state/app-runtime';
+import { useRunState } from '@/state/sql/run-store';
 import { CapsuleButton } from '@/ui/capsule-button';
-import { SqlBlock } from '@/ui/code-block';
-import { ConfirmationSheet } from '@/ui/confirmation-sheet';
-import { DataGrid } from '@/ui/data-grid/data-grid';
-import { EmptyState } from '@/ui/empty-state';
 import { FailureMessage } from '@/ui/failure-message';
 import { HeaderBar } from '@/ui/header';
-import { Column, Row } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
-import { TextField, VERBATIM_INPUT_PROPS } from '@/ui/text-field';
 import { SPACING } from '@/ui/tokens';
 
+import { CompletionFailure } from './input/completion-failure';
+import { EditorCard } from './input/editor-card';
+import type { ErrorMark } from './input/editor-input';
+import { EditorRequestHandler } from './input/editor-request-handler';
+import { createEditorStore } from './input/editor-store';
+import { KeyBar } from './input/key-bar';
+import { RunResults } from './results/run-results';
+import { RefusalNotice } from './run/refusal-notice';
+import { RunConfirmationSheet } from './run/run-confirmation-sheet';
+import { useSqlRunner, type RefusedRun } from './run/use-sql-runner';
+import { TargetButton } from './targets/target-button';
+import { TargetSheet } from './targets/target-sheet';
+import { useRunTargets } from './targets/use-run-targets';
+
+// With notices or large text the editor scrolls, so that it stays clear of the tab bar.
+const MAX_EDITOR_HEIGHT_FRACTION = 0.62;
+
 export function SqlEditorScreen(): ReactNode {
-  const project = useActiveProject();
+  const { stores } = useAppRuntime();
+  const [editor] = useState(() => createEditorStore(stores.draft));
+  const isFocused = useStore(editor, (state) => state.isFocused);
+  const editorRequest = useSession((session) => session.editorRequest);
+  const maxEditorHeight = useWindowDimensions().height * MAX_EDITOR_HEIGHT_FRACTION;
+  const checkAccess = useCheckAccess();
+  const targets = useRunTargets();
+  const { startRun, confirmation, refusal } = useSqlRunner();
+  const errorMark = useErrorMark(refusal);
+  const [isTargetSheetOpen, setIsTargetSheetOpen] = useState(false);
+
+  const { isBroadcast, projects } = targets;
+  const project = isBroadcast ? undefined : projects[0];
+  const disabledReason = getDisabledReason(checkAccess('runSql', { project, runCount: 0 }));
+  const catalogProjectRef = projects.find((target) => checkAccess('browseTables', { project: target }).isAllowed)?.ref;
+
+  function runEditorSql({ isDryRun }: { isDryRun: boolean }): void {
+    if (projects.length === 0) {
+      setIsTargetSheetOpen(true);
+    } else {
+      startRun({ sql: editor.getState().sql, projects, isBroadcast, isDryRun });
+    }
+  }
+
   return (
-    <Screen isWide header={<HeaderBar>{project && <WriteTarget project={project} />}</HeaderBar>}>
-      {project ? (
-        <SqlEditor key={project.ref} project={project} />
-      ) : (
-        <EmptyState icon={Database} title="Open a project first" />
-      )}
+    <Screen
+      isWide
+      header={
+        <HeaderBar>
+          <TargetButton targets={targets} onPress={() => setIsTargetSheetOpen(true)} />
+          <IconButton icon={History} label="Query history" onPress={() => router.navigate('/history')} />
+        </HeaderBar>
+      }
+      footer={
+        isFocused && (
+          <KeyBar
+            editor={editor}
+            catalogProjectRef={catalogProjectRef}
+            isRunDisabled={disabledReason !== null}
+            onRun={() => runEditorSql({ isDryRun: false })}
+          />
+        )
+      }
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.editor, { maxHeight: maxEditorHeight }]}
+        contentContainerStyle={styles.editorContent}
+      >
+        <EditorCard
+          editor={editor}
+          errorMark={errorMark}
+          disabledReason={disabledReason}
+          onRun={() => runEditorSql({ isDryRun: false })}
+          onDryRun={() => runEditorSql({ isDryRun: true })}
+        />
+        <Row gap="sm" isSpread>
+          <CapsuleButton
+            label={isBroadcast ? 'Broadcast on' : 'Broadcast'}
+            accessibilityLabel="Broadcast"
+            variant={isBroadcast ? 'selected' : 'secondary'}
+            icon={RadioTower}
+            trailingIcon={isLockedByTier(checkAccess('broadcast')) ? Lock : undefined}
+            isChecked={isBroadcast}
+            onPress={targets.toggleBroadcast}
+          />
+          <QuotaMeter />
+        </Row>
+        <OfflineBanner detail="You can write SQL but not run it." />
+        {project?.status === 'PAUSED' && <FailureMessage failure={{ kind: 'projectPaused' }} />}
+        <RefusalNotice editor={editor} refusal={refusal} />
+        {isFocused && <CompletionFailure projectRef={catalogProjectRef} />}
+        {editorRequest && (
+          <EditorRequestHandler editor={editor} request={editorRequest} onSelectProject={targets.selectProject} />
+        )}
+      </ScrollView>
+      <RunResults isBroadcast={isBroadcast} projectRef={project?.ref} />
+      {isTargetSheetOpen && <TargetSheet targets={targets} onClose={() => setIsTargetSheetOpen(false)} />}
+      {confirmation && <RunConfirmationSheet confirmation={confirmation} />}
     </Screen>
   );
 }
 
-function SqlEditor({ project }: { project: Project }): ReactNode {
-  const runtime = useAppRuntime();
-  const access = useAccess('runSql', { project });
-  const [sql, setSql] = useState('');
-  const [confirmation, setConfirmation] = useState<{ resolve: (isConfirmed: boolean) => void } | null>(null);
-  const run = useMutation({
-    mutationFn: () =>
-      runUserSql(runtime, {
-        sql,
-        project,
-        confirmDestructive: () => new Promise((resolve) => setConfirmation({ resolve })),
-      }),
-    onSuccess(outcome) {
-      if (outcome.status === 'denied' && outcome.denial.reason === 'tier') {
-        openPaywall(outcome.denial.restriction);
-      }
-    },
-  });
-  const result = run.data?.status === 'succeeded' ? run.data.result : null;
-
-  return (
-    <>
-      <Column gap="sm" style={styles.editor}>
-        <OfflineBanner detail="You can write SQL but not run it." />
-        <TextField
-          {...VERBATIM_INPUT_PROPS}
-          label="SQL text"
-          keyboardType="ascii-capable"
-          isMonospace
-          multiline
-          value={sql}
-          onChangeText={setSql}
-        />
-        <Row isSpread>
-          <QuotaMeter />
-          <CapsuleButton
-            label="Run"
-            icon={Play}
-            variant="primary"
-            size="large"
-            isDisabled={getDisabledReason(access) !== null}
-            isPending={run.isPending}
-            onPress={run.mutate}
-          />
-        </Row>
-        {run.data?.status === 'failed' && <FailureMessage failure={run.data.failure} isWrite />}
-        {result?.kind === 'affectedCount' && (
-          <Notice tone="success" title={`${formatCount(result.count, 'row')} affected`} />
-        )}
-        {result?.kind === 'none' && <Notice tone="success" title="Done" />}
-      </Column>
-      {result?.kind === 'rows' && (
-        <DataGrid columns={result.columnNames.map((name) => ({ name }))} rows={result.rows} />
-      )}
-      {confirmation && (
-        <ConfirmationSheet
-          title="Run destructive SQL?"
-          subtitle={<WriteTarget project={project} />}
-          confirmLabel="Run anyway"
-          isDestructive
-          onConfirm={() => confirmation.resolve(true)}
-          onClose={() => {
-            confirmation.resolve(false);
-            setConfirmation(null);
-          }}
-        >
-          <SqlBlock sql={sql} numberOfLines={8} />
-        </ConfirmationSheet>
-      )}
-    </>
-  );
+function useErrorMark(refusal: RefusedRun | null): ErrorMark | null {
+  const singleRun = useRunState(({ run }) => (run?.isBroadcast ? null : run));
+  const target = singleRun?.targets[0];
+  if (refusal?.kind === 'invalidSql') {
+    return { sql: refusal.sql, range: refusal.problem.range ?? null };
+  }
+  return singleRun && target?.status === 'failed' ? { sql: singleRun.sql, range: target.errorRange } : null;
 }
 
-const styles = StyleSheet.create({ editor: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  editor: { flexGrow: 0, flexShrink: 0 },
+  editorContent: { gap: 6, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,1 @@
+export { SqlResultScreen as default } from '@/features/sql-editor/results/sql-result-screen';
