@@ -1,0 +1,1 @@
+export { PlaybookFormScreen as default } from '@/features/playbooks/playbook-form-screen';
