@@ -81,6 +81,42 @@ export type Sharing = {
   shareTextFile(file: TextFile): Promise<void>;
 };
 
+export type FileSource = 'files' | 'photos';
+
+/** A temporary copy of a file that the user chose. */
+export type PickedFile = { uri: string; name: string; mimeType: string; byteCount: number };
+
+export type FilePicker = {
+  /** Resolves an empty list if the user cancels. */
+  pickFiles(source: FileSource, options: { allowsMultiple: boolean }): Promise<PickedFile[]>;
+  /** Deletes the temporary copy. */
+  releaseFile(file: PickedFile): void;
+};
+
+type TransferRequest = { url: string; signal: AbortSignal; onProgress: (transferredByteCount: number) => void };
+
+export type UploadRequest = TransferRequest & { file: PickedFile; headers: Record<string, string> };
+export type UploadResponse = { status: number; headers: Record<string, string>; body: string };
+
+export type DownloadRequest = TransferRequest & {
+  /** Untrusted; it must not select a directory. */
+  fileName: string;
+  mimeType: string;
+  /** Awaited between the end of the transfer and the system's dialog for saving the file. */
+  waitUntilDialogAllowed: () => Promise<void>;
+};
+
+/** Streams between the disk and the network. Both methods reject with `AppError`. */
+export type FileTransfers = {
+  /** Sends the file as the body of a PUT. Resolves for every HTTP status, with header names in lower case. */
+  uploadFile(request: UploadRequest): Promise<UploadResponse>;
+  /** Downloads to a temporary file and lets the user save it. A failure leaves no file. */
+  downloadFile(request: DownloadRequest): Promise<DownloadOutcome>;
+};
+
+/** The share sheet does not report whether the user saved a `shared` file. */
+export type DownloadOutcome = 'saved' | 'shared';
+
 export type PlatformUrls = {
   managementApiUrl: string;
   getStorageApiUrl(projectRef: string): string;
@@ -97,10 +133,14 @@ export type Services = {
   clock: Clock;
   connectivity: Connectivity;
   createId: () => string;
+  filePicker: FilePicker;
+  fileTransfers: FileTransfers;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   openUrl: (url: string) => Promise<void>;
   platformUrls: PlatformUrls;
   sharing: Sharing;
   tokenStore: TokenStore;
+  /** Sent to the Storage API, which refuses a secret key from a browser's User-Agent. Null keeps the default. */
+  userAgent: string | null;
 };

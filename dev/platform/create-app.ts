@@ -15,6 +15,7 @@ import { createOrganizationRoutes } from './routes/organizations';
 import { createProjectConfigRoutes } from './routes/project-config';
 import { createProjectLifecycleRoutes } from './routes/project-lifecycle';
 import { createProjectRoutes } from './routes/projects';
+import { createStorageRoutes, isObjectUpload } from './routes/storage';
 
 const ROUTE_FACTORIES = [
   createApiKeyRoutes,
@@ -26,6 +27,7 @@ const ROUTE_FACTORIES = [
   createProjectConfigRoutes,
   createProjectLifecycleRoutes,
   createProjectRoutes,
+  createStorageRoutes,
 ];
 
 export function createApp(state: PlatformState, previewOrigins: readonly string[]): Express {
@@ -37,7 +39,9 @@ export function createApp(state: PlatformState, previewOrigins: readonly string[
     }
     next();
   });
-  app.use(cors({ origin: true, exposedHeaders: '*', maxAge: 600 }), json({ limit: '3mb' }));
+  app.use(cors({ origin: true, exposedHeaders: '*', maxAge: 600 }));
+  const parseJson = json({ limit: '3mb' });
+  app.use((request, response, next) => (isObjectUpload(request) ? next() : parseJson(request, response, next)));
   app.use(skipControlRoutes(createRequestLog(state)), skipControlRoutes(createFaultInjection(state)));
   app.use(ROUTE_FACTORIES.map((createRoutes) => createRoutes(state)));
   app.use((request) => {

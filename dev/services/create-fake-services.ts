@@ -4,6 +4,7 @@ import appConfig from '../../app.json';
 import { createFakeBilling } from './fake-billing';
 import type { FakeClock } from './fake-clock';
 import { subscribeToField, waitForFieldChange, type FakeDevice } from './fake-device';
+import { createFakeFileServices } from './fake-files';
 
 export type FakeServiceOptions = {
   device: FakeDevice;
@@ -29,6 +30,7 @@ export function createFakeServices({
   }
 
   return {
+    ...createFakeFileServices(device),
     appLifecycle: { subscribe: (listener) => subscribeToField(device, 'lifecycleState', listener) },
     appSwitcherPrivacy: {
       setEnabled: async (isEnabled) => device.setState({ isAppSwitcherPrivacyEnabled: isEnabled }),
@@ -69,6 +71,7 @@ export function createFakeServices({
       shareTextFile: async (file) => device.setState((state) => ({ sharedFiles: [...state.sharedFiles, file] })),
     },
     tokenStore: createFakeTokenStore(device),
+    userAgent: `Rowhelm/${appConfig.expo.version}`,
   };
 }
 

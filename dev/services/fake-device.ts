@@ -5,6 +5,9 @@ import type { AuthenticationMethod, AuthenticationResult, HapticFeedback, Lifecy
 
 export const STORE_BEHAVIORS = ['approve', 'cancel', 'refuse', 'leavePending', 'unreachable', 'wait'] as const;
 
+export type FakePickedFile = { name: string; mimeType: string; content: string; byteCount?: number };
+export type SavedFile = { fileName: string; mimeType: string; bytes: Uint8Array<ArrayBuffer> };
+
 /** The simulated phone. Controls and tests change it with `setState`, and the fake services follow it. */
 export type FakeDeviceState = {
   isOnline: boolean;
@@ -17,6 +20,8 @@ export type FakeDeviceState = {
   storeEntitlement: Entitlement;
   tokensByRef: Record<string, string>;
   clipboardText: string;
+  /** What the user chooses in the Files or Photos picker. An empty list cancels it. */
+  pickerSelection: FakePickedFile[];
 
   // What the app has done to the device.
   authenticationPromptCount: number;
@@ -26,6 +31,7 @@ export type FakeDeviceState = {
   openedUrls: string[];
   sharedTexts: string[];
   sharedFiles: TextFile[];
+  savedFiles: SavedFile[];
 };
 
 export type FakeDevice = StoreApi<FakeDeviceState>;
@@ -40,6 +46,7 @@ export function createFakeDevice(initialState: Partial<FakeDeviceState> = {}): F
     storeEntitlement: FREE_ENTITLEMENT,
     tokensByRef: {},
     clipboardText: '',
+    pickerSelection: [],
     authenticationPromptCount: 0,
     tokenReadCount: 0,
     isAppSwitcherPrivacyEnabled: false,
@@ -47,6 +54,7 @@ export function createFakeDevice(initialState: Partial<FakeDeviceState> = {}): F
     openedUrls: [],
     sharedTexts: [],
     sharedFiles: [],
+    savedFiles: [],
     ...initialState,
   }));
 }

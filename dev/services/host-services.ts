@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 import type { Services } from '@/services';
 
 import { createBrowserClipboard } from '../preview/browser-clipboard';
+import { browserFilePicker, browserFileTransfers } from '../preview/browser-files';
 import { browserSharing } from '../preview/browser-sharing';
 
 /** Replaces the fakes that a person needs to be real with the phone's or the browser's own implementation. */
@@ -13,7 +14,11 @@ export async function addHostServices(fakeServices: Services): Promise<Services>
       ...fakeServices,
       openUrl,
       clipboard: createBrowserClipboard(fakeServices.clipboard),
+      filePicker: browserFilePicker,
+      fileTransfers: browserFileTransfers,
       sharing: browserSharing,
+      // A browser does not let a page set this header.
+      userAgent: null,
     };
   }
   // Several device modules throw when a browser evaluates them.

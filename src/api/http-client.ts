@@ -19,7 +19,10 @@ export type HttpRequest<Output> = {
   isRead: boolean;
   responseSchema: z.ZodType<Output>;
   queryParameters?: Record<string, string | number | boolean>;
+  headers?: Record<string, string>;
   body?: unknown;
+  /** `text` leaves a JSON response unparsed. */
+  responseType?: 'text';
   timeoutMs?: number;
   signal?: AbortSignal;
 };
@@ -63,7 +66,8 @@ export function createHttpClient({ baseUrl, clock, getHeaders, classifyApiError 
         url: request.path,
         params: request.queryParameters,
         data: request.body,
-        headers,
+        headers: { ...request.headers, ...headers },
+        responseType: request.responseType,
         signal: controller.signal,
       });
     } catch (error) {

@@ -13,21 +13,26 @@ import { storeBillingModule } from './billing/store-billing-module';
 import { deviceClipboard } from './clipboard';
 import { systemClock } from './clock';
 import { createDeviceConnectivity } from './connectivity';
+import { createDeviceFilePicker } from './file-picker';
+import { deviceFileTransfers } from './file-transfers';
 import { deviceHaptics } from './haptics';
 import { createDeviceSharing } from './sharing';
 import { secureTokenStore } from './token-store';
 
 export function createDeviceServices(): Services {
+  const appVersion = Constants.expoConfig?.version ?? 'unknown';
   return {
     appLifecycle: deviceAppLifecycle,
     appSwitcherPrivacy: deviceAppSwitcherPrivacy,
-    appVersion: Constants.expoConfig?.version ?? 'unknown',
+    appVersion,
     authenticator: deviceAuthenticator,
     billing: createStoreBilling(storeBillingModule),
     clipboard: deviceClipboard,
     clock: systemClock,
     connectivity: createDeviceConnectivity(),
     createId: randomUUID,
+    filePicker: createDeviceFilePicker(),
+    fileTransfers: deviceFileTransfers,
     haptics: deviceHaptics,
     keyValueStore: AsyncStorage,
     openUrl: async (url) => {
@@ -39,5 +44,6 @@ export function createDeviceServices(): Services {
     },
     sharing: createDeviceSharing(),
     tokenStore: secureTokenStore,
+    userAgent: `Rowhelm/${appVersion}`,
   };
 }

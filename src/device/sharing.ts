@@ -21,22 +21,27 @@ function deleteDirectory(directory: Directory): void {
   }
 }
 
-/** Has `writeFile` fill a temporary file, opens the share sheet with it and deletes it afterwards. */
-export async function shareTemporaryFile({ fileName, mimeType, writeFile }: TemporaryFile): Promise<void> {
+/** Returns a file that does not exist yet, alone in a new cache directory, and a function that deletes both. */
+export function allocateTemporaryFile(fileName: string): { file: File; deleteFile: () => void } {
   const directory = new Directory(getShareDirectory(), randomUUID());
   directory.create({ intermediates: true });
+  return { file: new File(directory, sanitizeFileName(fileName)), deleteFile: () => deleteDirectory(directory) };
+}
+
+/** Has `writeFile` fill a temporary file, opens the share sheet with it and deletes it afterwards. */
+export async function shareTemporaryFile({ fileName, mimeType, writeFile }: TemporaryFile): Promise<void> {
+  const { file, deleteFile } = allocateTemporaryFile(fileName);
   try {
-    const file = new File(directory, sanitizeFileName(fileName));
     await writeFile(file);
     await shareAsync(file.uri, { mimeType });
   } catch (error) {
-    deleteDirectory(directory);
+    deleteFile();
     throw error;
   }
   if (Platform.OS === 'android') {
-    setTimeout(() => deleteDirectory(directory), ANDROID_DELETION_DELAY_MS);
+    setTimeout(deleteFile, ANDROID_DELETION_DELAY_MS);
   } else {
-    deleteDirectory(directory);
+    deleteFile();
   }
 }
 

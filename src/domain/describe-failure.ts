@@ -1,8 +1,37 @@
-import { isOutcomeUnknown, type Failure } from './failure';
+import { isOutcomeUnknown, type Failure, type StorageFailureReason } from './failure';
+import { formatNumber } from './format';
+import { MAX_DELETION_OBJECT_COUNT } from './storage';
 
 export type FailureText = { title: string; detail: string };
 
 const UNKNOWN_OUTCOME_TEXT = 'The change may have been applied. Check before you try again.';
+
+const STORAGE_FAILURE_TEXTS: Record<StorageFailureReason, FailureText> = {
+  objectNotFound: { title: 'File not found', detail: 'It may have been moved or deleted.' },
+  bucketNotFound: { title: 'Bucket not found', detail: 'It may have been deleted.' },
+  alreadyExists: { title: 'This name already exists', detail: 'Choose another name.' },
+  bucketNotEmpty: { title: 'Bucket is not empty', detail: 'Delete its files and folders first.' },
+  tooLarge: { title: 'File too large', detail: 'It is over the upload limit of this bucket or project.' },
+  mimeTypeNotAllowed: { title: 'File type not allowed', detail: 'This bucket accepts only certain types of file.' },
+  invalidName: { title: 'Name not allowed', detail: 'Supabase does not accept this name. Choose another.' },
+  unaddressableObject: {
+    title: 'This path cannot be opened',
+    detail: 'Part of it is empty, “.” or “..”, so its link would lead to a different file. Use another name or folder.',
+  },
+  tooManyObjects: {
+    title: 'Too many files',
+    detail: `Rowhelm deletes up to ${formatNumber(MAX_DELETION_OBJECT_COUNT)} files at a time. Choose fewer.`,
+  },
+  featureNotEnabled: { title: 'Not available', detail: 'Supabase has not enabled this for the project.' },
+  apiKeyRejected: {
+    title: 'Storage refused the project’s key',
+    detail: 'Check in Supabase that this project has an active secret key.',
+  },
+  apiKeyMissing: {
+    title: 'No secret key',
+    detail: 'Create a secret key for this project in Supabase to open its files.',
+  },
+};
 
 /** Returns the whole seconds until a rate limit ends, or 0 for any other `failure`. */
 export function getRetryDelaySeconds(failure: Failure, nowMs: number): number {
@@ -19,6 +48,8 @@ function describeCause(failure: Failure, nowMs: number): FailureText {
   switch (failure.kind) {
     case 'sql':
       return { title: failure.message, detail: [failure.detail, failure.hint].filter(Boolean).join('\n') };
+    case 'storage':
+      return STORAGE_FAILURE_TEXTS[failure.reason];
     case 'unauthorized':
       return { title: 'Token rejected', detail: 'Supabase did not accept this token. It may be expired or revoked.' };
     case 'forbidden':

@@ -13,9 +13,25 @@ export type SqlFailure = {
   position?: { lineNumber: number; columnIndex: number };
 };
 
+/** Why a Storage operation was refused. None of them changes anything on the server. */
+export type StorageFailureReason =
+  | 'objectNotFound'
+  | 'bucketNotFound'
+  | 'alreadyExists'
+  | 'bucketNotEmpty'
+  | 'tooLarge'
+  | 'mimeTypeNotAllowed'
+  | 'invalidName'
+  | 'unaddressableObject'
+  | 'tooManyObjects'
+  | 'featureNotEnabled'
+  | 'apiKeyRejected'
+  | 'apiKeyMissing';
+
 /** Every way in which an operation can fail. `describeFailure` gives the text for each. */
 export type Failure =
   | SqlFailure
+  | { kind: 'storage'; reason: StorageFailureReason }
   | { kind: 'unauthorized' }
   | { kind: 'forbidden'; missingPermissions: string[]; message?: string }
   | { kind: 'rateLimited'; retryTimeMs: number }
@@ -49,6 +65,11 @@ export function getFailure(error: unknown): Failure {
     return error.failure;
   }
   return { kind: 'unexpected', message: error instanceof Error ? error.message : String(error) };
+}
+
+export function hasStorageFailureReason(error: unknown, reason: StorageFailureReason): boolean {
+  const failure = getFailure(error);
+  return failure.kind === 'storage' && failure.reason === reason;
 }
 
 const UNKNOWN_OUTCOME_KINDS: readonly Failure['kind'][] = [

@@ -7,3 +7,13 @@ export function sanitizeFileName(name: string): string {
   const shortName = [...safeName].slice(-MAX_CODE_POINT_COUNT).join('');
   return shortName.replace(/^[-.\s]+/, '').trimEnd() || 'file';
 }
+
+/** Returns `name`, or a numbered variant such as "logo (2).png" if `usedNames` has it in any case. */
+export function getUnusedFileName(name: string, usedNames: readonly string[]): string {
+  const lowerCaseNames = new Set(usedNames.map((usedName) => usedName.toLowerCase()));
+  let candidate = name;
+  for (let copyNumber = 2; lowerCaseNames.has(candidate.toLowerCase()); copyNumber += 1) {
+    candidate = name.replace(/(\.[^.]*)?$/, ` (${copyNumber})$1`);
+  }
+  return candidate;
+}

@@ -2,16 +2,29 @@ import { QueryClient } from '@tanstack/react-query';
 
 import type { HttpClient } from '@/api/http-client';
 import { createManagementClient } from '@/api/management-client';
+import { createStorageKeyCache } from '@/api/storage/storage-key';
+import { createStorageClient, type StorageClient } from '@/api/storage/storage-client';
 import { AppError } from '@/domain/failure';
 import type { Services } from '@/services';
 
 import { waitUntilUnlocked, type SessionStore } from './session';
+import { createStorageTaskQueue, type StorageTaskQueue } from './storage-tasks';
 import type { Stores } from './stores';
 
 const DEFAULT_STALE_TIME_MS = 30_000;
 
-/** The Management API client and the query cache of one profile. No other profile shares them. */
-export type ProfileConnection = { profileId: string; client: HttpClient; queryClient: QueryClient };
+/** The API clients and the query cache of one profile. No other profile shares them. */
+export type ProfileConnection = {
+  profileId: string;
+  /** The Management API client. */
+  client: HttpClient;
+  queryClient: QueryClient;
+  storageTasks: StorageTaskQueue;
+  getStorageClient(projectRef: string): StorageClient;
+  /** Discards the API key that is held in memory for `projectRef`. Its next Storage request fetches one again. */
+  forgetStorageKey(projectRef: string): void;
+  forgetAllStorageKeys(): void;
+};
 
 export type ProfileConnections = {
   getConnection(profileId: string): ProfileConnection;
@@ -57,7 +70,31 @@ export function createProfileConnections(
         mutations: { retry: false, networkMode: 'always', gcTime: 0 },
       },
     });
-    return { profileId, client, queryClient };
+    const keyCache = createStorageKeyCache(client);
+    const storageClients = new Map<string, StorageClient>();
+
+    function getStorageClient(projectRef: string): StorageClient {
+      const storageClient =
+        storageClients.get(projectRef) ??
+        createStorageClient({
+          projectRef,
+          services,
+          keyCache,
+          waitForClearance: () => waitForRequestClearance(session),
+        });
+      storageClients.set(projectRef, storageClient);
+      return storageClient;
+    }
+
+    return {
+      profileId,
+      client,
+      queryClient,
+      storageTasks: createStorageTaskQueue(),
+      getStorageClient,
+      forgetStorageKey: keyCache.deleteKey,
+      forgetAllStorageKeys: keyCache.clearKeys,
+    };
   }
 
   return {
@@ -68,7 +105,10 @@ export function createProfileConnections(
     },
     listConnections: () => [...connections.values()],
     closeConnection(profileId) {
-      connections.get(profileId)?.queryClient.clear();
+      const connection = connections.get(profileId);
+      connection?.storageTasks.cancelAllTasks();
+      connection?.forgetAllStorageKeys();
+      connection?.queryClient.clear();
       connections.delete(profileId);
     },
   };
