@@ -1,0 +1,1 @@
+export { BucketsScreen as default } from '@/features/storage/buckets-screen';

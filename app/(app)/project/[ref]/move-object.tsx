@@ -1,0 +1,1 @@
+export { MoveObjectScreen as default } from '@/features/storage/move-object-screen';

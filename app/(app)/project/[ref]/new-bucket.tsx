@@ -1,0 +1,1 @@
+export { NewBucketScreen as default } from '@/features/storage/new-bucket-screen';

@@ -1,0 +1,1 @@
+export { NewDirectoryScreen as default } from '@/features/storage/new-directory-screen';
