@@ -1,0 +1,1 @@
+export { RowEditorScreen as default } from '@/features/tables/row-editor/row-editor-screen';

@@ -1,0 +1,78 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+
+import { isOutcomeUnknown } from '@/domain/failure';
+import type { TableInfo } from '@/domain/table';
+import { useServices } from '@/services-context';
+import { invalidateDatabaseQueries, useExecuteSql } from '@/state/project-queries';
+
+import { replaceCachedRow } from '../table-queries';
+import { sendWrite, verifyOutcome, type WriteOutcome, type WriteRequest } from './write-outcome';
+
+export type RowWriter = {
+  isWriting: boolean;
+  outcome: WriteOutcome | null;
+  submitWrite(request: WriteRequest): void;
+  /** Reads the row again, after both a write and its verification went unanswered. */
+  repeatVerification(): void;
+  clearOutcome(): void;
+};
+
+/** Sends one write at a time, verifies it if its response is lost, and updates the cached pages. */
+export function useRowWriter(
+  projectRef: string,
+  table: TableInfo,
+  onSettled: (outcome: WriteOutcome) => void,
+): RowWriter {
+  const queryClient = useQueryClient();
+  const executeSql = useExecuteSql(projectRef);
+  const { haptics } = useServices();
+  const [isWriting, setIsWriting] = useState(false);
+  const [outcome, setOutcome] = useState<WriteOutcome | null>(null);
+  const isWritingRef = useRef(false);
+
+  function updateCache({ write, result }: WriteOutcome): void {
+    const isRowGone = result.kind === 'deleted' || result.kind === 'missing';
+    if (write.kind !== 'insert' && (isRowGone || 'row' in result)) {
+      replaceCachedRow(queryClient, projectRef, {
+        table,
+        oldRow: write.row,
+        newRow: 'row' in result ? result.row : null,
+      });
+    }
+    void invalidateDatabaseQueries(queryClient, projectRef);
+  }
+
+  async function settleWrite(getOutcome: () => Promise<WriteOutcome>): Promise<void> {
+    if (isWritingRef.current) {
+      return;
+    }
+    isWritingRef.current = true;
+    setIsWriting(true);
+    setOutcome(null);
+    let newOutcome = await getOutcome();
+    if (newOutcome.result.kind === 'failed' && isOutcomeUnknown(newOutcome.result.failure)) {
+      setOutcome(newOutcome);
+      newOutcome = await verifyOutcome(executeSql, table, newOutcome);
+    }
+    const isApplied = newOutcome.result.kind === 'stored' || newOutcome.result.kind === 'deleted';
+    haptics.playFeedback(isApplied ? 'success' : 'warning');
+    updateCache(newOutcome);
+    setOutcome(newOutcome);
+    onSettled(newOutcome);
+    setIsWriting(false);
+    isWritingRef.current = false;
+  }
+
+  return {
+    isWriting,
+    outcome,
+    submitWrite: (request) => void settleWrite(() => sendWrite(executeSql, table, request)),
+    repeatVerification() {
+      if (outcome !== null) {
+        void settleWrite(async () => outcome);
+      }
+    },
+    clearOutcome: () => setOutcome(null),
+  };
+}
