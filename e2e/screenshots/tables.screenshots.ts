@@ -175,7 +175,7 @@ test('a read-only row', async () => {
   await captureScreen(app, 'row-read-only');
 });
 
-captureFailureStates('tables', SQL_READS, () => openStorefront());
+captureFailureStates('tables', { bodyPattern: 'as schemas' }, () => openStorefront());
 captureFailureStates('table', { bodyPattern: 'as metadata' }, () => openStorefront('orders'));
 captureFailureStates('row', { bodyPattern: 'customers' }, () =>
   openStorefront('orders', 'Row 1', 'Open customer_id in customers'),

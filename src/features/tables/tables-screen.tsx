@@ -82,7 +82,8 @@ function TableList({ project }: { project: Project }): ReactNode {
       }
     >
       <ListContent
-        key={schema}
+        // A new list starts at its first match.
+        key={JSON.stringify([schema, searchText])}
         data={tables}
         keyExtractor={(table) => table.name}
         onRefresh={query.refetch}

@@ -79,5 +79,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   field: { minHeight: 27, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg },
   touchableField: { minHeight: TOUCH_TARGET_SIZE },
-  fieldName: { width: '30%' },
+  fieldName: { width: '30%', flexShrink: 0 },
 }));

@@ -1,6 +1,6 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatTimeInput, isTemporalKind } from '@/domain/cell-input';
 import { applyNormalizedEdit, normalizeLineEndings } from '@/domain/line-endings';
@@ -10,16 +10,17 @@ import { CapsuleButton } from '@/ui/capsule-button';
 import { Icon } from '@/ui/icon';
 import { FieldFrame, TextField, VERBATIM_INPUT_PROPS } from '@/ui/text-field';
 import { Toggle } from '@/ui/toggle';
-import { TOUCH_TARGET_SIZE } from '@/ui/tokens';
+import { MAX_CONTENT_WIDTH, TOUCH_TARGET_SIZE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { getKeyboardType } from '../cell-keyboard';
 import { ChoiceSheet } from '../choice-sheet';
 import { describeOmittedValue, FieldValue } from './field-value';
 
-// A single-line input drops line breaks, so every kind that can hold one is multiline.
-const MULTILINE_KINDS: readonly ColumnKind[] = ['text', 'json', 'other'];
-const MIN_CHARACTERS_PER_LINE = 26;
+const LINE_BREAK_KINDS: readonly ColumnKind[] = ['text', 'json', 'other'];
+const CHARACTER_WIDTH = 9;
+// The margins, padding and buttons beside the text.
+const RESERVED_WIDTH = 150;
 const MAX_LINE_COUNT = 8;
 
 type FieldInputProps = {
@@ -89,6 +90,7 @@ function EnumInput({ column, value, onChange, isDisabled, frameProps, actions }:
 
 function TypedInput({ column, value, onChange, isDisabled, frameProps, actions }: FieldInputProps): ReactNode {
   const { clock } = useServices();
+  const { width, fontScale } = useWindowDimensions();
   const [shouldFocus, setShouldFocus] = useState(false);
   const nowLabel = column.kind === 'date' ? 'Today' : 'Now';
   const nowButton = isTemporalKind(column.kind) && (
@@ -122,7 +124,9 @@ function TypedInput({ column, value, onChange, isDisabled, frameProps, actions }
   }
 
   const text = normalizeLineEndings(value ?? '');
-  const isMultiline = MULTILINE_KINDS.includes(column.kind);
+  // A single-line input drops line breaks and hides the end of a long value. Android's number pad requires one.
+  const isMultiline = !isNumericColumn(column);
+  const lineLength = (Math.min(width, MAX_CONTENT_WIDTH) - RESERVED_WIDTH) / (CHARACTER_WIDTH * fontScale);
   const emptyPlaceholder = column.kind === 'text' ? 'Empty text' : 'Value';
   return (
     <TextField
@@ -137,7 +141,8 @@ function TypedInput({ column, value, onChange, isDisabled, frameProps, actions }
       keyboardType={getKeyboardType(column)}
       isMonospace={column.kind !== 'text' && !isNumericColumn(column) && !isTemporalKind(column.kind)}
       multiline={isMultiline}
-      numberOfLines={isMultiline ? estimateLineCount(text) : 1}
+      numberOfLines={isMultiline ? estimateLineCount(text, lineLength) : 1}
+      submitBehavior={LINE_BREAK_KINDS.includes(column.kind) ? 'newline' : 'blurAndSubmit'}
       trailing={
         <>
           {nowButton}
@@ -148,10 +153,8 @@ function TypedInput({ column, value, onChange, isDisabled, frameProps, actions }
   );
 }
 
-function estimateLineCount(text: string): number {
-  const lineCounts = text
-    .split('\n', MAX_LINE_COUNT)
-    .map((line) => Math.max(1, Math.ceil(line.length / MIN_CHARACTERS_PER_LINE)));
+function estimateLineCount(text: string, lineLength: number): number {
+  const lineCounts = text.split('\n', MAX_LINE_COUNT).map((line) => Math.max(1, Math.ceil(line.length / lineLength)));
   return Math.min(
     MAX_LINE_COUNT,
     lineCounts.reduce((sum, count) => sum + count, 0),

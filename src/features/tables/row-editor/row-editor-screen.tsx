@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { joinMetadata } from '@/domain/format';
 import type { Project } from '@/domain/project';
@@ -17,7 +17,7 @@ import { InvalidLinkScreen } from '../invalid-link-screen';
 import { LOOKUP_FAILURE_TEXTS } from '../require-row';
 import { rowParametersSchema, type RowTarget } from '../table-routes';
 import { RowForm } from './row-form';
-import { useOpenedRow } from './use-opened-row';
+import { useOpenedRow, type RowSnapshot } from './use-opened-row';
 
 const SKELETON_FIELD_COUNT = 6;
 
@@ -46,14 +46,19 @@ type RowLoaderProps = { project: Project; tableName: TableName; target: RowTarge
 function RowLoader({ project, tableName, target }: RowLoaderProps): ReactNode {
   const query = useOpenedRow(project.ref, tableName, target);
   const openedRow = query.data;
-  if (openedRow?.kind === 'found') {
-    return <RowForm project={project} initialSnapshot={openedRow.snapshot} />;
+  // Replacing the token resets every query, and the form with its input must outlive that.
+  const [snapshot, setSnapshot] = useState<RowSnapshot | null>(null);
+  if (snapshot === null && openedRow?.kind === 'found') {
+    setSnapshot(openedRow.snapshot);
+  }
+  if (snapshot !== null) {
+    return <RowForm project={project} initialSnapshot={snapshot} />;
   }
   return (
     <Screen header={<Header title="Row" subtitle={joinMetadata(formatTableName(tableName), project.name)} />}>
       <ScrollContent>
         <QueryView query={query} skeleton={<FormSkeleton />} />
-        {openedRow && (
+        {openedRow && openedRow.kind !== 'found' && (
           <EmptyState
             icon={SearchX}
             title="Row not found"

@@ -59,7 +59,7 @@ export function useOpenedRow(projectRef: string, tableName: TableName, target: R
   return useQuery({
     queryKey: getOpenedRowKey(projectRef, tableName, (target.kind === 'existing' && target.snapshotId) || editorId),
     queryFn: () => openRow().catch(invalidateTable),
-    staleTime: 'static',
+    staleTime: Infinity,
     gcTime: 0,
   });
 }

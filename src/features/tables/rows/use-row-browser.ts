@@ -21,6 +21,7 @@ export type RowBrowser = {
   /** While `isLoadingPage` is true, this is still the previous page. */
   page: RowPage | undefined;
   pageIndex: number;
+  /** Changes when `page` becomes another page, and not when it is refreshed. */
   pageKey: string;
   isLoadingPage: boolean;
   isFetching: boolean;
@@ -59,6 +60,12 @@ export function useRowBrowser(projectRef: string, tableName: TableName): RowBrow
   const { error, isFetching, isPlaceholderData } = usesFirstPage ? tableQuery : pageQuery;
   const firstPageFailure = usesFirstPage ? rowsFailure : null;
 
+  const requestedPageKey = `${cursors.length} ${resultKey}`;
+  const [pageKey, setPageKey] = useState(requestedPageKey);
+  if (pageKey !== requestedPageKey && !isPlaceholderData) {
+    setPageKey(requestedPageKey);
+  }
+
   return {
     tableQuery,
     criteria,
@@ -66,7 +73,7 @@ export function useRowBrowser(projectRef: string, tableName: TableName): RowBrow
     isFiltered,
     page,
     pageIndex: cursors.length,
-    pageKey: `${cursors.length} ${resultKey}`,
+    pageKey,
     isLoadingPage: isPlaceholderData,
     isFetching,
     failure: error ? getFailure(error) : firstPageFailure,

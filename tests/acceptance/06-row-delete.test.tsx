@@ -1,0 +1,13 @@
+import { screen } from '@testing-library/react-native';
+
+import { openTableDetail, pressButtons } from '@tests/support/table-actions';
+
+test('a deleted row is gone from the list', async () => {
+  await openTableDetail('coupons');
+  await screen.findByText('STAFF');
+
+  await pressButtons('Row 1', 'Row options', 'Delete row', 'Delete');
+
+  expect(await screen.findByText('Rows 1–2')).toBeVisible();
+  expect(screen.queryByText('STAFF')).toBeNull();
+});
