@@ -264,6 +264,14 @@ describe('triggers and rules', () => {
     );
   });
 
+  test('a trigger and a rule that can write other rows are named for the review', async () => {
+    const { table } = await createItems(`
+      ${ITEMS} ${createTrigger('after update', 'return null')};
+      create rule reset_all as on delete to items do also update items set price = 0`);
+
+    expect(table.triggerAndRuleNames).toEqual(['run_trigger', 'reset_all']);
+  });
+
   test('a write that an INSTEAD rule would replace is refused', async () => {
     const { table, row } = await createItems(
       `${ITEMS} create rule reset_all as on delete to items do instead update items set price = 0`,

@@ -205,6 +205,18 @@ describe('saving', () => {
     expect(await screen.findByText(/The change is there/)).toBeVisible();
   });
 
+  test('a write that commits after its verification is found by checking again', async () => {
+    await editRow();
+    await platform.addFault({ ...SQL_WRITES, effect: 'dropBeforeExecution' });
+    await saveChange();
+    await screen.findByText('The change is not there');
+    await queryDatabase(SANDBOX_REF, `update items set value = 'mine'`);
+
+    await pressButton('Check again');
+
+    expect(await screen.findByText(/The change is there/)).toBeVisible();
+  });
+
   test('a new row shows the defaults that it received', async () => {
     await openItemsTable(`create table items (id serial primary key, label text, status text default 'draft')`);
     await pressButton('Add row');

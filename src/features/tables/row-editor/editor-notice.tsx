@@ -38,15 +38,17 @@ export function EditorNotice({ editor, onReview }: EditorNoticeProps): ReactNode
     case 'conflict':
       return <ConflictNotice table={table} outcome={outcome} currentRow={result.row} />;
     case 'missing':
+      return <Notice tone="danger" title="This row is gone" detail={`${cause}It was deleted, or its key changed.`} />;
+    case 'notApplied':
+      // A write that waits for a lock can still commit after the read.
       return (
         <Notice
-          tone="danger"
-          title="This row is gone"
-          detail={`${cause}It was deleted, or its key changed. Your input is kept.`}
+          tone="warning"
+          title="The change is not there"
+          detail={`${cause}A slow write can still arrive.`}
+          action={{ label: 'Check again', onPress: editor.writer.repeatVerification }}
         />
       );
-    case 'notApplied':
-      return <Notice tone="warning" title="The change is not there" detail={`${cause}You can try again.`} />;
     case 'undetermined':
       return (
         <Notice

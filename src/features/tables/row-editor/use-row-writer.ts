@@ -13,7 +13,7 @@ export type RowWriter = {
   isWriting: boolean;
   outcome: WriteOutcome | null;
   submitWrite(request: WriteRequest): void;
-  /** Reads the row again, after both a write and its verification went unanswered. */
+  /** Reads the row once more after a write whose response was lost. */
   repeatVerification(): void;
   clearOutcome(): void;
 };
@@ -69,9 +69,11 @@ export function useRowWriter(
     outcome,
     submitWrite: (request) => void settleWrite(() => sendWrite(executeSql, table, request)),
     repeatVerification() {
-      if (outcome !== null) {
-        void settleWrite(async () => outcome);
+      if (outcome === null) {
+        return;
       }
+      const { write, isUndo, responseFailure: failure } = outcome;
+      void settleWrite(async () => (failure ? { write, isUndo, result: { kind: 'failed', failure } } : outcome));
     },
     clearOutcome: () => setOutcome(null),
   };

@@ -30,9 +30,10 @@ export function NoRowsState(props: NoRowsStateProps): ReactNode {
 
 function StateContent({ browser, onAddFilter }: NoRowsStateProps): ReactNode {
   const { page, failure, isFiltered } = browser;
+  const table = browser.tableQuery.data?.table;
   const sqlState = failure?.kind === 'sql' ? failure.sqlState : null;
 
-  if (sqlState === QUERY_CANCELED_SQL_STATE) {
+  if (sqlState === QUERY_CANCELED_SQL_STATE && table !== undefined) {
     return (
       <EmptyState
         icon={Timer}
@@ -49,7 +50,7 @@ function StateContent({ browser, onAddFilter }: NoRowsStateProps): ReactNode {
       />
     );
   }
-  if (sqlState === NOT_POPULATED_SQL_STATE && browser.tableQuery.data?.table.kind === 'materializedView') {
+  if (sqlState === NOT_POPULATED_SQL_STATE && table?.kind === 'materializedView') {
     return (
       <EmptyState
         icon={Table2}
