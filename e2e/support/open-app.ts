@@ -74,8 +74,8 @@ export async function openApp({ tier = 'business', accounts = ['work'], device =
 
   const getByRole = (role: Parameters<typeof page.getByRole>[0], name: Name) =>
     page.getByRole(role, { name, exact: true });
-  // Covered screens stay in the DOM below an aria-hidden ancestor.
-  const exposedElements = page.locator(':not([aria-hidden="true"] *)');
+  // Covered screens stay in the DOM.
+  const exposedElements = page.locator(':not([aria-hidden="true"] *):visible');
 
   return {
     page,

@@ -47,7 +47,7 @@ export function ListGroupItem({
 export function SectionHeading({ title, trailing }: { title: string; trailing?: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap="sm" isSpread style={styles.heading}>
+    <Row isSpread wraps style={styles.heading}>
       <Text role="heading" variant="title" style={styles.headingText}>
         {title}
       </Text>
@@ -70,7 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
   firstItem: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   lastItem: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   separator: { height: 1, backgroundColor: colors.separator },
-  heading: { marginTop: SPACING.md, marginBottom: -SPACING.xs, paddingHorizontal: SPACING.sm },
+  heading: { columnGap: SPACING.sm, marginTop: SPACING.md, marginBottom: -SPACING.xs, paddingHorizontal: SPACING.sm },
   headingText: { flexShrink: 1 },
   footnote: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.lg },
 }));

@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   // The action moves to its own line when the message would be narrower than its basis.
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 220, paddingVertical: 6 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 236, paddingVertical: 6 },
 });

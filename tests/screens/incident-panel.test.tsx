@@ -182,7 +182,7 @@ describe('API keys', () => {
   test("a paused project's keys are shown as hidden, not as absent", async () => {
     await openPanel(getProjectRef('trail-log'));
 
-    expect(await screen.findByText('Keys are hidden while the project is paused')).toBeVisible();
+    expect(await screen.findByText('Hidden while the project is paused')).toBeVisible();
   });
 });
 

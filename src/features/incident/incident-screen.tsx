@@ -6,6 +6,7 @@ import { formatRelativeTime, joinMetadata } from '@/domain/format';
 import type { Project } from '@/domain/project';
 import { OfflineBanner } from '@/shell/offline-banner';
 import { ProjectGate } from '@/shell/project-gate';
+import { ProjectStatusCard } from '@/shell/project-status-card';
 import { useSession } from '@/state/app-runtime';
 import { useProjects } from '@/state/projects';
 import { Header } from '@/ui/header';
@@ -35,10 +36,10 @@ function IncidentPanel({ project }: { project: Project }): ReactNode {
   const activity = useActivity(project);
   const apiKeys = useApiKeys(project);
   const serviceHealth = useServiceHealth(project);
+  const isPaused = project.status === 'PAUSED';
 
   async function refreshPanel(): Promise<void> {
-    const sectionRefreshes =
-      project.status === 'PAUSED' ? [] : [activity.refreshAndSort(), apiKeys.refetch(), serviceHealth.refetch()];
+    const sectionRefreshes = isPaused ? [] : [activity.refreshAndSort(), apiKeys.refetch(), serviceHealth.refetch()];
     await Promise.all([projects.refetch(), ...sectionRefreshes]);
   }
   const refresh = useMutation({ mutationFn: refreshPanel });
@@ -67,10 +68,10 @@ function IncidentPanel({ project }: { project: Project }): ReactNode {
     >
       <ScrollContent onRefresh={refreshPanel}>
         <OfflineBanner detail="Actions are disabled until you are back online." />
-        <ActivitySection project={project} activity={activity} />
+        {isPaused ? <ProjectStatusCard project={project} /> : <ActivitySection project={project} activity={activity} />}
         <ApiKeysSection project={project} query={apiKeys} />
-        <ProjectSection project={project} />
-        {project.status !== 'PAUSED' && <ServicesSection query={serviceHealth} />}
+        {!isPaused && <ProjectSection project={project} />}
+        {!isPaused && <ServicesSection query={serviceHealth} />}
       </ScrollContent>
     </Screen>
   );

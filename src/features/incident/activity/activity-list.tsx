@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ActivityRow } from '@/domain/activity-rows';
@@ -18,6 +18,8 @@ import { Touchable } from '@/ui/touchable';
 import { useCurrentTime } from '@/ui/use-current-time';
 
 const MAX_INDENT_DEPTH = 3;
+// Keeps the key and project actions within reach on a busy database.
+const COLLAPSED_ROW_COUNT = 8;
 
 type SharedProps = {
   receivedTimeMs: number;
@@ -30,11 +32,23 @@ type SharedProps = {
 };
 
 export function ActivityList({ rows, ...props }: SharedProps & { rows: readonly ActivityRow[] }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
+  const hiddenCount = rows.length - visibleRows.length;
+
   return (
     <ListGroup>
-      {rows.map((row) => (
+      {visibleRows.map((row) => (
         <BackendRow key={row.key} row={row} {...props} />
       ))}
+      {hiddenCount > 0 && (
+        <ListRow
+          title={`Show ${hiddenCount} more`}
+          titleColor="accent"
+          accessory="none"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {rows.length === 0 && (
         <ListRow
           title="No queries are running"

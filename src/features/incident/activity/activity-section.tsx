@@ -61,9 +61,6 @@ export function ActivitySection({
     onSettled: () => void refreshAndSort(),
   });
 
-  if (project.status === 'PAUSED') {
-    return <FailureMessage failure={{ kind: 'projectPaused' }} />;
-  }
   const snapshot = query.data;
   return (
     <>

@@ -91,7 +91,7 @@ export function ApiKeysSection({ project, query }: { project: Project; query: Us
       {change.isSuccess && <Notice tone="success" {...change.data} />}
       {project.status === 'PAUSED' ? (
         <ListGroup>
-          <ListRow title="Keys are hidden while the project is paused" titleColor="muted" />
+          <ListRow title="Hidden while the project is paused" titleColor="muted" />
         </ListGroup>
       ) : (
         <QueryView query={query} failureLayout="notice" skeleton={<ListSkeleton rowCount={2} />}>
