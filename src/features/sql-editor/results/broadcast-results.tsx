@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { joinMetadata } from '@/domain/format';
 import { useSession } from '@/state/app-runtime';
 import { useConnection } from '@/state/connection-context';
-import { getRunStore, stopRun, useIsRunning, type RunTarget, type SqlRun } from '@/state/sql/run-store';
+import { getRunStore, stopRun, type RunTarget, type SqlRun } from '@/state/sql/run-store';
 import { CapsuleButton } from '@/ui/capsule-button';
 import { Column, Row } from '@/ui/layout';
 import { ListGroupItem } from '@/ui/list-group';
@@ -31,11 +31,16 @@ const MAX_SEPARATED_SEGMENT_COUNT = 30;
 const SEGMENT_ORDER = ['ok', 'failed', 'unknown', 'running', 'queued', 'unsent'] as const;
 
 export function BroadcastResults({ run }: { run: SqlRun }): ReactNode {
+  // A store update renders synchronously, between one target's response and the next target's request.
+  return <BroadcastReport run={useDeferredValue(run)} />;
+}
+
+function BroadcastReport({ run }: { run: SqlRun }): ReactNode {
   const runStore = getRunStore(useConnection());
-  const isRunning = useIsRunning();
   const isOnline = useSession((session) => session.isOnline);
   const { retryTargets, confirmation } = useSqlRunner();
   const { targets } = run;
+  const isRunning = filterTargets(targets, 'running', 'queued').length > 0;
   const failedTargets = filterTargets(targets, 'failed');
 
   // The rows keep their order until the last result has arrived.
