@@ -43,6 +43,20 @@ test('running a playbook sets its last-run time', async () => {
   expect(await screen.findByRole('button', { name: 'Server version' })).toHaveTextContent(/Last run now/);
 });
 
+test("loading a playbook removes the previous run's result", async () => {
+  await renderPlaybooks();
+  await pressButton('Server version');
+  await selectProject('sandbox');
+  await pressButton('Run');
+  await findHeading('1 row');
+
+  await selectTab('Playbooks');
+  await pressButton('Order count');
+  await pressButton('Replace draft');
+
+  expect(await screen.findByText('Results appear here.')).toBeVisible();
+});
+
 test('Undo restores a deleted playbook', async () => {
   await renderPlaybooks();
   await performRowAction('Order count', 'delete');

@@ -35,7 +35,7 @@ import { TargetSheet } from './targets/target-sheet';
 import { useRunTargets } from './targets/use-run-targets';
 
 // With notices or large text the editor scrolls, so that it stays clear of the tab bar.
-const MAX_EDITOR_HEIGHT_FRACTION = 0.62;
+const MAX_EDITOR_HEIGHT_FRACTION = 0.7;
 
 export function SqlEditorScreen(): ReactNode {
   const { stores } = useAppRuntime();

@@ -58,6 +58,12 @@ export function setTargetProgress(store: RunStore, project: Project, progress: T
   }));
 }
 
+export function clearFinishedRun(store: RunStore): void {
+  if (store.getState().phase === 'idle') {
+    store.setState({ run: null });
+  }
+}
+
 /** Leaves the queued targets unsent. A request that was sent cannot be recalled, so its result is still awaited. */
 export function stopRun(store: RunStore): void {
   const { phase, run } = store.getState();

@@ -4,8 +4,10 @@ import { useStore } from 'zustand';
 import { WriteTarget } from '@/shell/project-labels';
 import { runIfAllowed, useCheckAccess } from '@/state/access';
 import { useAppRuntime } from '@/state/app-runtime';
+import { useConnection } from '@/state/connection-context';
 import { useProjects } from '@/state/projects';
 import type { EditorRequest } from '@/state/session';
+import { clearFinishedRun, getRunStore } from '@/state/sql/run-store';
 import { SqlBlock } from '@/ui/code-block';
 import { ConfirmationSheet } from '@/ui/confirmation-sheet';
 import { Notice } from '@/ui/notice';
@@ -22,6 +24,7 @@ type EditorRequestHandlerProps = {
 /** Loads the SQL that another screen sent. It asks first if that would replace a draft, and never runs anything. */
 export function EditorRequestHandler({ editor, request, onSelectProject }: EditorRequestHandlerProps): ReactNode {
   const { session } = useAppRuntime();
+  const runStore = getRunStore(useConnection());
   const copyText = useCopyText();
   const draftSql = useStore(editor, ({ sql }) => sql);
   const project = useProjects().data?.find(({ ref }) => ref === request.projectRef);
@@ -37,6 +40,8 @@ export function EditorRequestHandler({ editor, request, onSelectProject }: Edito
     dismissRequest();
     runIfAllowed(access, () => {
       replaceSql(editor, request.sql);
+      // An earlier "Done" below the loaded text would suggest that this text has run.
+      clearFinishedRun(runStore);
       if (project !== undefined) {
         onSelectProject(project.ref);
       }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { SqlResult } from '@/database/user-sql/sql-result';
 import type { RunTarget, SqlRun } from '@/state/sql/run-store';
+import { SqlBlock } from '@/ui/code-block';
 import { Notice } from '@/ui/notice';
 import { Skeleton, SkeletonBlock } from '@/ui/skeleton';
 
@@ -65,13 +66,21 @@ export function TargetResult({ run, target, onExpand }: TargetResultProps): Reac
       return (
         <>
           <ResultHeading title={describeResult(target.result)} durationMs={target.durationMs} />
-          <SuccessReport result={target.result} projectName={target.project.name} />
+          <SuccessReport sql={run.sql} result={target.result} projectName={target.project.name} />
         </>
       );
   }
 }
 
-function SuccessReport({ result, projectName }: { result: SqlResult; projectName: string }): ReactNode {
+function SuccessReport({
+  sql,
+  result,
+  projectName,
+}: {
+  sql: string;
+  result: SqlResult;
+  projectName: string;
+}): ReactNode {
   if (result.kind === 'dryRun') {
     return <DryRunReport effects={result.effects} />;
   }
@@ -86,6 +95,7 @@ function SuccessReport({ result, projectName }: { result: SqlResult; projectName
       ) : (
         <Notice tone="success" title={`Completed on ${projectName}`} />
       )}
+      <SqlBlock sql={sql.trim()} numberOfLines={3} />
     </ResultBody>
   );
 }
