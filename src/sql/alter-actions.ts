@@ -1,7 +1,13 @@
 import { getValue } from './commands';
 import type { Token } from './lexer';
 
-const TWO_WORD_OBJECT_TYPES = ['foreign', 'materialized', 'operator'];
+/** By first word, for the object types that have several, such as FOREIGN TABLE. */
+const OBJECT_TYPE_WORD_COUNTS = new Map([
+  ['foreign', 2],
+  ['materialized', 2],
+  ['operator', 2],
+  ['text', 3],
+]);
 
 /**
  * Returns true if the top level `tokens` of an ALTER statement have a DROP action.
@@ -15,7 +21,7 @@ export function hasDropAction(tokens: readonly Token[]): boolean {
 }
 
 function findFirstActionIndex(tokens: readonly Token[]): number {
-  let index = TWO_WORD_OBJECT_TYPES.includes(getValue(tokens, 1)) ? 3 : 2;
+  let index = 1 + (OBJECT_TYPE_WORD_COUNTS.get(getValue(tokens, 1)) ?? 1);
   if (getValue(tokens, index) === 'if' && getValue(tokens, index + 1) === 'exists') {
     index += 2;
   }
@@ -23,8 +29,8 @@ function findFirstActionIndex(tokens: readonly Token[]): number {
     index += 1;
   }
   index += 1;
-  // USING names the index method of an operator family.
-  while (['.', 'using'].includes(getValue(tokens, index))) {
+  // The name continues after a dot, after the & of U&"name", and after the USING of an operator family.
+  while (['.', '&', 'using'].includes(getValue(tokens, index))) {
     index += 2;
   }
   return ['*', ')'].includes(getValue(tokens, index)) ? index + 1 : index;

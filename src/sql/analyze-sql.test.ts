@@ -25,6 +25,8 @@ test.each([
   ['alter table type drop note', 'drop'],
   ['alter table public.orders alter column type drop not null', 'drop'],
   ['alter foreign table if exists remote drop column note', 'drop'],
+  ['alter table public.U&"logs" drop note', 'drop'],
+  ['alter text search configuration docs drop mapping for word', 'drop'],
   ['alter domain price drop constraint positive', 'drop'],
   ['with recursive as (select 1) delete from logs', 'deleteWithoutWhere'],
   ['with update as not materialized (update logs set id = 1) select 1', 'updateWithoutWhere'],
