@@ -45,7 +45,14 @@ test('history list', async () => {
   await captureScreen(app, 'history-list', { allSizes: true });
 
   await app.pressButton(MIGRATION.sql);
-  await captureScreen(app, 'history-broadcast', { allSizes: true });
+  await captureScreen(app, 'history-broadcast');
+});
+
+test('history entry on a small phone', async () => {
+  const app = await openHistory({ storedRecords });
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.pressButton(MIGRATION.sql);
+  await captureScreen(app, 'history-broadcast-small');
 });
 
 test('history offline', async () => {
