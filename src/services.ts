@@ -1,3 +1,6 @@
+import type { RefObject } from 'react';
+import type { HostInstance } from 'react-native';
+
 import type { BillingPeriod, Entitlement, Offer, PaidTier } from '@/domain/tier';
 
 export type Unsubscribe = () => void;
@@ -79,6 +82,10 @@ export type Sharing = {
   shareText(text: string): Promise<void>;
   /** Writes `file` to a temporary directory and opens the share sheet with it. */
   shareTextFile(file: TextFile): Promise<void>;
+  /** Prints `html` to a temporary PDF file and shares it. */
+  sharePdf(fileName: string, html: string): Promise<void>;
+  /** Captures a mounted view as a temporary PNG file and shares it. */
+  shareViewImage(fileName: string, viewRef: RefObject<HostInstance | null>): Promise<void>;
 };
 
 export type FileSource = 'files' | 'photos';

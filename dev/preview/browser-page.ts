@@ -19,6 +19,7 @@ const FONT_FACES = [
 
 const PHONE_STYLES = `
   * { scrollbar-width: none; -webkit-font-smoothing: antialiased; font-variant-ligatures: none !important; }
+  svg text { font-family: "Segoe UI", Inter, sans-serif; }
   input:focus, textarea:focus { outline: none; }`;
 
 /** True in a desktop browser's top-level page, which shows the app in a frame beside the controls. */

@@ -1,4 +1,4 @@
-import type { AuthenticationResult, KeyValueStore, Services, TokenStore } from '@/services';
+import type { AuthenticationResult, KeyValueStore, Services, TextFile, TokenStore } from '@/services';
 
 import appConfig from '../../app.json';
 import { createFakeBilling } from './fake-billing';
@@ -27,6 +27,10 @@ export function createFakeServices({
     return result === 'wait'
       ? waitForFieldChange(device, 'authenticationResult').then(getAuthenticationResult)
       : result;
+  }
+
+  async function recordSharedFile(file: TextFile): Promise<void> {
+    device.setState((state) => ({ sharedFiles: [...state.sharedFiles, file] }));
   }
 
   return {
@@ -68,7 +72,14 @@ export function createFakeServices({
     },
     sharing: {
       shareText: async (text) => device.setState((state) => ({ sharedTexts: [...state.sharedTexts, text] })),
-      shareTextFile: async (file) => device.setState((state) => ({ sharedFiles: [...state.sharedFiles, file] })),
+      shareTextFile: recordSharedFile,
+      sharePdf: (fileName, html) => recordSharedFile({ fileName, mimeType: 'application/pdf', content: html }),
+      async shareViewImage(fileName, viewRef) {
+        if (viewRef.current === null) {
+          throw new Error(`viewRef for ${fileName} is not mounted`);
+        }
+        await recordSharedFile({ fileName, mimeType: 'image/png', content: '' });
+      },
     },
     tokenStore: createFakeTokenStore(device),
     userAgent: `Rowhelm/${appConfig.expo.version}`,

@@ -7,7 +7,7 @@ import { platform } from '@tests/support/platform';
 
 import { PHONE_VIEWPORT, type BrowserApp } from '../support/open-app';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '..', '..', 'screenshots');
+export const OUTPUT_DIRECTORY = path.join(__dirname, '..', '..', 'screenshots');
 const OTHER_VIEWPORTS = { small: { width: 320, height: 568 }, tablet: { width: 820, height: 1180 } };
 const QUIET_PERIOD_MS = 150;
 const MAX_RENDER_WAIT_MS = 1_500;

@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 
 import { sanitizeFileName } from '@/domain/file-name';
 import type { Sharing } from '@/services';
@@ -54,5 +56,19 @@ export function createDeviceSharing(): Sharing {
     },
     shareTextFile: ({ fileName, mimeType, content }) =>
       shareTemporaryFile({ fileName, mimeType, writeFile: (file) => file.write(content) }),
+    sharePdf: (fileName, html) =>
+      shareTemporaryFile({
+        fileName,
+        mimeType: 'application/pdf',
+        writeFile: async (file) => new File((await printToFileAsync({ html })).uri).move(file),
+      }),
+    shareViewImage: (fileName, viewRef) =>
+      shareTemporaryFile({
+        fileName,
+        mimeType: 'image/png',
+        // With the default result, the library would leave a file of its own.
+        writeFile: async (file) =>
+          file.write(await captureRef(viewRef, { format: 'png', result: 'base64' }), { encoding: 'base64' }),
+      }),
   };
 }

@@ -1,5 +1,6 @@
 import { listOrganizations } from '@/api/organizations';
 import type { Organization } from '@/domain/organization';
+import type { Project } from '@/domain/project';
 
 import { useAppRuntime } from './app-runtime';
 import { useConnection } from './connection-context';
@@ -15,4 +16,13 @@ export function useOrganizations(): CachedQuery<Organization[]> {
     fetchData: () => listOrganizations(client),
     refetchOnMount: false,
   });
+}
+
+/** Returns the plan of the project's organization: undefined while it loads, and null if it could not be read. */
+export function useProjectPlan(project: Project): string | null | undefined {
+  const { data: organizations, error } = useOrganizations();
+  if (organizations === undefined && error === null) {
+    return undefined;
+  }
+  return organizations?.find(({ id }) => id === project.orgId)?.plan ?? null;
 }

@@ -22,8 +22,8 @@ export type ProfileConnection = {
   storageTasks: StorageTaskQueue;
   getStorageClient(projectRef: string): StorageClient;
   /** Discards the API key that is held in memory for `projectRef`. Its next Storage request fetches one again. */
-  forgetStorageKey(projectRef: string): void;
-  forgetAllStorageKeys(): void;
+  evictStorageKey(projectRef: string): void;
+  evictAllStorageKeys(): void;
 };
 
 export type ProfileConnections = {
@@ -92,8 +92,8 @@ export function createProfileConnections(
       queryClient,
       storageTasks: createStorageTaskQueue(),
       getStorageClient,
-      forgetStorageKey: keyCache.deleteKey,
-      forgetAllStorageKeys: keyCache.clearKeys,
+      evictStorageKey: keyCache.deleteKey,
+      evictAllStorageKeys: keyCache.clearKeys,
     };
   }
 
@@ -107,7 +107,7 @@ export function createProfileConnections(
     closeConnection(profileId) {
       const connection = connections.get(profileId);
       connection?.storageTasks.cancelAllTasks();
-      connection?.forgetAllStorageKeys();
+      connection?.evictAllStorageKeys();
       connection?.queryClient.clear();
       connections.delete(profileId);
     },

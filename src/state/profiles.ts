@@ -66,7 +66,9 @@ export async function replaceToken(runtime: AppRuntime, profile: Profile, token:
   const belongsToProfile = (record: { profileId: string }): boolean => record.profileId === profile.id;
   await cachedOrganizations.deleteRecords(cachedOrganizations.getState().records.filter(belongsToProfile));
   await cachedMembers.deleteRecords(cachedMembers.getState().records.filter(belongsToProfile));
-  void runtime.connections.getConnection(profile.id).queryClient.resetQueries();
+  const connection = runtime.connections.getConnection(profile.id);
+  connection.evictAllStorageKeys();
+  void connection.queryClient.resetQueries();
   await setCachedProjects(runtime, profile.id, projects);
 }
 

@@ -9,7 +9,7 @@ import type { Traffic } from '@/domain/traffic';
 import { useServices } from '@/services-context';
 
 import { useConnection } from './connection-context';
-import { useOrganizations } from './organizations';
+import { useProjectPlan } from './organizations';
 import { getDatabaseQueryKey, useExecuteSql, useScreenQuery } from './project-queries';
 
 const METRIC_STALE_TIME_MS = 15 * 60_000;
@@ -37,8 +37,7 @@ export function useTraffic(project: Project): UseQueryResult<Traffic> {
 /** Returns the database size that the project's plan includes, or undefined while the plan or the disk is loading. */
 export function useSizeAllowanceBytes(project: Project): number | undefined {
   const { client } = useConnection();
-  const organizations = useOrganizations();
-  const plan = organizations.data?.find(({ id }) => id === project.orgId)?.plan ?? null;
+  const plan = useProjectPlan(project);
   const diskSize = useScreenQuery({
     queryKey: [project.ref, 'diskSize'],
     queryFn: () => getDiskSizeGb(client, project.ref),
@@ -46,8 +45,7 @@ export function useSizeAllowanceBytes(project: Project): number | undefined {
     enabled: isPaidPlan(plan),
   });
 
-  const isPlanLoading = organizations.data === undefined && organizations.error === null;
-  if (isPlanLoading || (isPaidPlan(plan) && diskSize.isPending)) {
+  if (plan === undefined || (isPaidPlan(plan) && diskSize.isPending)) {
     return undefined;
   }
   return getSizeAllowanceBytes(plan, diskSize.data ?? null);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { SvgXml } from 'react-native-svg';
 
-import { BRAND_MARK_SVG } from './brand-mark-svg';
+import { Drawing } from './drawing/drawing';
+import { layoutBrandMark } from './drawing/shapes';
 
 export function BrandMark({ size = 64 }: { size?: number }): ReactNode {
-  return <SvgXml xml={BRAND_MARK_SVG} width={size} height={size} aria-hidden />;
+  return <Drawing shapes={layoutBrandMark(0, 0, size)} width={size} height={size} />;
 }

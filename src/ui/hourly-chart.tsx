@@ -1,18 +1,18 @@
 import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { Rect, Svg } from 'react-native-svg';
 
 import { formatCount } from '@/domain/format';
 
+import { Drawing } from './drawing/drawing';
+import { layoutBars } from './drawing/shapes';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
 import type { Tone } from './tokens';
 
 const CHART_HEIGHT = 64;
-const BAR_GAP = 3;
-const MIN_BAR_HEIGHT = 2;
+const UNSELECTED_OPACITY = 0.35;
 
 type HourlyValue = { startTimeMs: number; count: number };
 
@@ -31,14 +31,28 @@ export function HourlyChart({ values, unit, tone }: HourlyChartProps): ReactNode
   const maxCount = Math.max(0, ...values.map(({ count }) => count));
   const peakValue = values.find(({ count }) => count === maxCount && count > 0);
   const selectedValue = selectedIndex === null ? undefined : values[selectedIndex];
-  const barStep = (width + BAR_GAP) / values.length;
+  const bounds = { x: 0, y: 0, width, height: CHART_HEIGHT };
+  const bars = layoutBars(
+    values.map(({ count }) => count),
+    bounds,
+    colors[tone].shape,
+    colors.separator,
+  ).map((bar, index) => ({
+    ...bar,
+    opacity: selectedIndex === null || selectedIndex === index ? 1 : UNSELECTED_OPACITY,
+  }));
 
   function describeValue({ count, startTimeMs }: HourlyValue): string {
     return `${formatCount(count, unit)} at ${format(startTimeMs, 'HH:mm')}`;
   }
 
   function selectBar(event: GestureResponderEvent): void {
-    setSelectedIndex(Math.min(values.length - 1, Math.max(0, Math.floor(event.nativeEvent.locationX / barStep))));
+    setSelectedIndex(
+      Math.max(
+        0,
+        bars.findLastIndex((bar) => bar.x <= event.nativeEvent.locationX),
+      ),
+    );
   }
 
   return (
@@ -55,23 +69,7 @@ export function HourlyChart({ values, unit, tone }: HourlyChartProps): ReactNode
         onResponderTerminate={() => setSelectedIndex(null)}
         style={styles.chart}
       >
-        <Svg width={width} height={CHART_HEIGHT}>
-          {values.map(({ startTimeMs, count }, index) => {
-            const height = Math.max(MIN_BAR_HEIGHT, (count / Math.max(1, maxCount)) * CHART_HEIGHT);
-            return (
-              <Rect
-                key={startTimeMs}
-                x={index * barStep}
-                y={CHART_HEIGHT - height}
-                width={Math.max(0, barStep - BAR_GAP)}
-                height={height}
-                rx={Math.min(3, height / 2)}
-                fill={count === 0 ? colors.separator : colors[tone].shape}
-                opacity={selectedIndex === null || selectedIndex === index ? 1 : 0.35}
-              />
-            );
-          })}
-        </Svg>
+        <Drawing shapes={bars} width={width} height={CHART_HEIGHT} />
       </View>
       {selectedValue ? (
         <Text variant="captionStrong" align="center" isNumeric isCompact>

@@ -36,3 +36,21 @@ export function QueryView<Data>({
     </>
   );
 }
+
+/** One notice per kind of failure among `queries`, for a screen whose sections show "Unavailable" themselves. */
+export function QueryFailures({ queries }: { queries: readonly QueryState<unknown>[] }): ReactNode {
+  const failedQueries = queries.filter((query) => query.error);
+  const failuresByKind = new Map(
+    failedQueries.map((query) => getFailure(query.error)).map((failure) => [failure.kind, failure]),
+  );
+  failuresByKind.delete('offline');
+
+  return [...failuresByKind].map(([kind, failure]) => (
+    <FailureMessage
+      key={kind}
+      failure={failure}
+      isRetrying={failedQueries.some((query) => query.isFetching)}
+      onRetry={() => failedQueries.forEach((query) => query.refetch())}
+    />
+  ));
+}

@@ -7,6 +7,7 @@ import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, ON_SOLID_COLOR, type Colors, ty
 const MONOSPACE_FONT = Platform.OS === 'android' ? 'monospace' : 'Menlo';
 
 export const TEXT_STYLES = StyleSheet.create({
+  grade: { fontSize: 46, lineHeight: 54, fontWeight: '700' },
   largeTitle: { fontSize: 34, lineHeight: 40, fontWeight: '700', letterSpacing: -0.8 },
   displayTitle: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.6 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.4 },

@@ -15,6 +15,7 @@ export function Toggle({ label, value, onChange, isDisabled }: ToggleProps): Rea
   const { Switch: SwitchComponent = Switch } = useComponentOverrides();
   return (
     <SwitchComponent
+      accessible
       aria-label={label}
       value={value}
       disabled={isDisabled}

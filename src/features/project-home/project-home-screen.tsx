@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { getFailure } from '@/domain/failure';
 import { formatBytes, formatNumber, joinMetadata } from '@/domain/format';
 import type { Project } from '@/domain/project';
 import { OfflineBanner } from '@/shell/offline-banner';
@@ -8,9 +7,9 @@ import { ProjectGate } from '@/shell/project-gate';
 import { ProjectStatusCard } from '@/shell/project-status-card';
 import { useDatabaseUsage, useSizeAllowanceBytes, useTraffic } from '@/state/project-metrics';
 import { useProjects } from '@/state/projects';
-import { FailureMessage } from '@/ui/failure-message';
 import { Header } from '@/ui/header';
 import { Column, Row } from '@/ui/layout';
+import { QueryFailures } from '@/ui/query-view';
 import { Screen, ScrollContent } from '@/ui/screen';
 
 import { ProjectMenu } from './project-menu';
@@ -34,27 +33,13 @@ function ProjectHome({ project }: { project: Project }): ReactNode {
   const isPaused = project.status === 'PAUSED';
   const metricQueries = isPaused ? [] : [usage, traffic];
 
-  const failedQueries = metricQueries.filter((query) => query.isError);
-  const distinctFailures = failedQueries
-    .map((query) => getFailure(query.error))
-    .filter(
-      ({ kind }, index, failures) => kind !== 'offline' && failures.findIndex((other) => other.kind === kind) === index,
-    );
-
   const subtitle = joinMetadata(project.region, project.postgresVersion && `Postgres ${project.postgresVersion}`);
   return (
     <Screen header={<Header title={project.name} subtitle={subtitle} action={<ProjectMenu project={project} />} />}>
       <ScrollContent onRefresh={() => Promise.all([projects, ...metricQueries].map((query) => query.refetch()))}>
         <OfflineBanner />
         <ProjectStatusCard project={project} />
-        {distinctFailures.map((failure) => (
-          <FailureMessage
-            key={failure.kind}
-            failure={failure}
-            isRetrying={failedQueries.some((query) => query.isFetching)}
-            onRetry={() => failedQueries.forEach((query) => void query.refetch())}
-          />
-        ))}
+        <QueryFailures queries={metricQueries} />
         {!isPaused && (
           <Column gap="sm">
             <TrafficCard project={project} traffic={traffic.data} isLoading={traffic.isPending} />

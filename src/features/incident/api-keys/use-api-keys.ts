@@ -64,6 +64,9 @@ export function useKeyChange(projectRef: string): UseMutationResult<ChangeReport
     mutationFn: applyChange,
     onSuccess: () => haptics.playFeedback('success'),
     // Also after a failure, because its outcome can be unknown.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: getApiKeysQueryKey(projectRef) }),
+    onSettled() {
+      connection.evictStorageKey(projectRef);
+      void queryClient.invalidateQueries({ queryKey: getApiKeysQueryKey(projectRef) });
+    },
   });
 }

@@ -11,7 +11,7 @@ import { isPaidPlan } from '@/domain/size-allowance';
 import { WriteTarget } from '@/shell/project-labels';
 import { ProjectStatusCard } from '@/shell/project-status-card';
 import { useAccess } from '@/state/access';
-import { useOrganizations } from '@/state/organizations';
+import { useProjectPlan } from '@/state/organizations';
 import { useLifecycleOperation } from '@/state/project-lifecycle';
 import { ConfirmationSheet } from '@/ui/confirmation-sheet';
 import { FailureMessage } from '@/ui/failure-message';
@@ -21,7 +21,7 @@ import { IconTile, ListRow } from '@/ui/list-row';
 export const PAID_PLAN_PAUSE_TEXT = 'Supabase pauses only projects on its Free plan. Restart the project instead.';
 
 export function ProjectSection({ project }: { project: Project }): ReactNode {
-  const plan = useOrganizations().data?.find(({ id }) => id === project.orgId)?.plan ?? null;
+  const plan = useProjectPlan(project);
   const disabledReason = getDisabledReason(useAccess('manageProject', { project }));
   const restart = useLifecycleOperation(project.ref, 'restart');
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);

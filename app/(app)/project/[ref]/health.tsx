@@ -1,0 +1,1 @@
+export { HealthReportScreen as default } from '@/features/health-report/health-report-screen';
