@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { queryDatabase } from '@tests/support/database';
 import { countRequests, platform, SANDBOX_REF, SQL_READS, SQL_WRITES } from '@tests/support/platform';
 import { openItemsTable, openTableDetail, pressButtons } from '@tests/support/table-actions';
-import { enterText, findHeading, pressButton, setSwitch } from '@tests/support/user-actions';
+import { enterText, findHeading, pressButton } from '@tests/support/user-actions';
 
 /** Opens the only row of a table whose column `value` has `type` and holds `literal`. */
 async function openRow(type = 'text', literal = `'old'`) {
@@ -40,7 +40,13 @@ describe('input', () => {
     ['the text NULL', 'text', `''`, () => enterText('value', 'NULL'), 'NULL'],
     ['NULL', 'text', `'NULL'`, () => pressButtons('Options for value', 'Set to NULL'), null],
     ['empty text', 'text', 'null', () => pressButton('Set value of value'), ''],
-    ['a switch', 'boolean', 'false', () => setSwitch('value', true), 'true'],
+    [
+      'a switch',
+      'boolean',
+      'false',
+      async () => fireEvent(await screen.findByLabelText('value'), 'valueChange', true),
+      'true',
+    ],
     ['an enum label', 'mood', `'calm'`, () => pressButtons('value', 'tense'), 'tense'],
     ['text with CRLF', 'text', String.raw`E'a\r\nb'`, () => enterText('value', 'a\nb!'), 'a\r\nb!'],
   ])('%s is stored', async (_, type, literal, enterValue, expectedValue) => {
