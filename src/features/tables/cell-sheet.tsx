@@ -66,7 +66,7 @@ export function CellSheet({ projectRef, table, row, column, onClose }: CellSheet
           onPress={copyRow}
         />
       </Row>
-      {query.error && <FailureMessage failure={getFailure(query.error)} onRetry={query.refetch} />}
+      {query.error && <FailureMessage failure={getFailure(query.error)} onRetry={() => void query.refetch()} />}
       {exceedsLimit && (
         <Notice
           tone="warning"

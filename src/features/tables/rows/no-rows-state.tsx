@@ -61,7 +61,12 @@ function StateContent({ browser, onAddFilter }: NoRowsStateProps): ReactNode {
   }
   if (failure !== null) {
     return (
-      <FailureMessage failure={failure} layout="page" onRetry={browser.refreshRows} isRetrying={browser.isFetching} />
+      <FailureMessage
+        failure={failure}
+        layout="page"
+        onRetry={() => void browser.refreshRows()}
+        isRetrying={browser.isFetching}
+      />
     );
   }
   if (page === undefined || browser.isLoadingPage) {

@@ -52,7 +52,11 @@ export function RowsTab({ projectRef, browser, layout, onChangeCriteriaStep }: R
     <Column isFlexible style={browser.isLoadingPage && styles.previousPage}>
       {failure !== null && failure.kind !== 'offline' && (
         <Column style={styles.notice}>
-          <FailureMessage failure={failure} onRetry={browser.refreshRows} isRetrying={browser.isFetching} />
+          <FailureMessage
+            failure={failure}
+            onRetry={() => void browser.refreshRows()}
+            isRetrying={browser.isFetching}
+          />
         </Column>
       )}
       <DataGrid
