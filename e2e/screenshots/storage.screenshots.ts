@@ -20,10 +20,7 @@ async function openStorage(rowNames: string[] = [], options: AppOptions = {}, pr
   for (const name of [projectName, 'Storage', ...rowNames]) {
     await app.pressButton(name);
   }
-  // Covered Storage screens repeat the same texts, and the browser hides them without aria-hidden.
-  const waitForText = (text: string | RegExp) =>
-    app.page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
-  return { ...app, waitForText };
+  return app;
 }
 
 async function uploadFile(app: BrowserApp, name: string, byteCount = 1000) {

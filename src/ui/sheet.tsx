@@ -51,7 +51,8 @@ function OpenSheet({ title, subtitle, onClose, children }: SheetProps): ReactNod
   useEffect(() => Keyboard.dismiss(), []);
 
   const topInset = insets.top + SPACING.md;
-  const bottomInset = Math.max(insets.bottom, SPACING.md);
+  // Lower than a screen's footer, whose button would otherwise show beside the sheet's rounder corners.
+  const bottomInset = Math.max(insets.bottom, SPACING.md) - SPACING.xs - 2;
   return (
     <Animated.View
       role="dialog"
@@ -62,6 +63,8 @@ function OpenSheet({ title, subtitle, onClose, children }: SheetProps): ReactNod
       style={StyleSheet.absoluteFill}
     >
       <BottomSheet
+        // An open sheet does not follow a change of the window's size, such as a rotation.
+        key={`${frame.width}x${frame.height}`}
         detached
         enablePanDownToClose
         accessible={false}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomFade } from './bottom-fade';
 import { FloatingSurface } from './floating-surface';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -51,32 +52,35 @@ export function TabBar({
   }
 
   return (
-    <View style={[styles.container, { bottom: bottomMargin }]}>
-      <FloatingSurface role="tablist" style={styles.capsule}>
-        {state.routes.map((route, index) => {
-          const tab = tabs.find(({ routeName }) => routeName === route.name);
-          const isSelected = index === state.index;
-          const color = isSelected ? 'accent' : 'default';
-          return (
-            tab && (
-              <Touchable
-                key={route.key}
-                role="tab"
-                label={tab.label}
-                aria-selected={isSelected}
-                onPress={() => selectTab(route.key, isSelected)}
-                style={[styles.tab, isSelected && styles.selectedTab]}
-              >
-                <Icon icon={tab.icon} size={22} color={color} />
-                <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1} style={styles.label}>
-                  {tab.label}
-                </Text>
-              </Touchable>
-            )
-          );
-        })}
-      </FloatingSurface>
-    </View>
+    <>
+      <BottomFade height={bottomMargin + TAB_BAR_HEIGHT} />
+      <View style={[styles.container, { bottom: bottomMargin }]}>
+        <FloatingSurface role="tablist" style={styles.capsule}>
+          {state.routes.map((route, index) => {
+            const tab = tabs.find(({ routeName }) => routeName === route.name);
+            const isSelected = index === state.index;
+            const color = isSelected ? 'accent' : 'default';
+            return (
+              tab && (
+                <Touchable
+                  key={route.key}
+                  role="tab"
+                  label={tab.label}
+                  aria-selected={isSelected}
+                  onPress={() => selectTab(route.key, isSelected)}
+                  style={[styles.tab, isSelected && styles.selectedTab]}
+                >
+                  <Icon icon={tab.icon} size={22} color={color} />
+                  <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1} style={styles.label}>
+                    {tab.label}
+                  </Text>
+                </Touchable>
+              )
+            );
+          })}
+        </FloatingSurface>
+      </View>
+    </>
   );
 }
 

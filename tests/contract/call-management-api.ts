@@ -6,6 +6,8 @@ import { listMembers, listOrganizations } from '@/api/organizations';
 import { requestLifecycleOperation } from '@/api/project-lifecycle';
 import { listProjects } from '@/api/projects';
 import { getServiceHealth } from '@/api/service-health';
+import { listBuckets } from '@/api/storage/buckets';
+import { createStorageKeyCache } from '@/api/storage/storage-key';
 import { getTraffic } from '@/api/traffic';
 import { systemClock } from '@/device/clock';
 import { DEMO_TOKENS, getProjectRef } from '@dev/demo-accounts';
@@ -24,6 +26,8 @@ export async function callManagementApi(baseUrl: string): Promise<void> {
   await getDiskSizeGb(client, projectRef);
   await getTraffic(client, projectRef, Date.now());
   await getServiceHealth(client, projectRef);
+  await listBuckets(client, projectRef);
+  await createStorageKeyCache(client).getKey(projectRef);
   await createSqlExecutor(client, projectRef)({ query: 'select 1', readOnly: true });
   await createSqlExecutor(client, projectRef)({ query: 'select 1', readOnly: false });
 

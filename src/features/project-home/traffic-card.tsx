@@ -17,14 +17,16 @@ type TrafficCardProps = { project: Project; traffic: Traffic | undefined; isLoad
 export function TrafficCard({ project, traffic, isLoading }: TrafficCardProps): ReactNode {
   return (
     <Card>
-      <Row gap="sm">
-        <Column isFlexible>
+      <Row gap="sm" wraps>
+        <Column style={styles.label}>
           <Text variant="caption" color="muted">
             Requests · last 24 h
           </Text>
         </Column>
-        <ProductionTag projectRef={project.ref} />
-        <ProjectStatusChip project={project} />
+        <Row gap="sm">
+          <ProductionTag projectRef={project.ref} />
+          <ProjectStatusChip project={project} />
+        </Row>
       </Row>
       {traffic && (
         <>
@@ -61,4 +63,7 @@ export function TrafficCard({ project, traffic, isLoading }: TrafficCardProps): 
   );
 }
 
-const styles = StyleSheet.create({ totals: { alignItems: 'baseline', columnGap: SPACING.md, marginTop: -SPACING.sm } });
+const styles = StyleSheet.create({
+  label: { flexGrow: 1 },
+  totals: { alignItems: 'baseline', columnGap: SPACING.md, marginTop: -SPACING.xs },
+});
