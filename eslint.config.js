@@ -33,6 +33,45 @@ const BARREL_IMPORTS = [
   { name: 'date-fns', message: 'Import each function by its path.' },
 ];
 
+const WEB_BRANCH_RESTRICTION = {
+  selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
+  message: 'Pass a stand-in from dev/ instead.',
+};
+
+// Jest and the preview run on V8, and the types include Node and the DOM, so only these rules find such a use.
+// The lists follow the release notes and doc/IntlAPIs.md of Hermes 260318099. Review them with each React Native upgrade.
+const HERMES_MESSAGE = 'Hermes in React Native 0.88 does not document support for this.';
+const UNSUPPORTED_GLOBALS = [
+  ...['AsyncDisposableStack', 'Atomics', 'DisposableStack', 'SharedArrayBuffer', 'Temporal', 'WebAssembly'],
+  ...['Buffer', 'crypto', 'document', 'indexedDB', 'localStorage', 'sessionStorage'],
+];
+const UNSUPPORTED_PROPERTIES = [
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'] },
+  { object: 'JSON', allowProperties: ['parse', 'stringify'] },
+  { object: 'Promise', property: 'try' },
+  { object: 'RegExp', property: 'escape' },
+  { property: 'formatRange' },
+  { property: 'formatToParts' },
+  { property: 'fromBase64' },
+  { property: 'fromHex' },
+  { property: 'getOrInsert' },
+  { property: 'getOrInsertComputed' },
+  { property: 'toBase64' },
+  { property: 'toHex' },
+  { property: 'toSorted' },
+];
+const UNSUPPORTED_SELECTORS = [
+  ':function[async=true][generator=true]',
+  'ImportDeclaration[source.value=/^node:/]',
+  // The v flag, and inline modifiers such as (?i:a).
+  'Literal[regex.flags=/v/]',
+  '[callee.name="RegExp"][arguments.1.value=/v/]',
+  String.raw`Literal[regex.pattern=/\(\?[ims-]+:/]`,
+  // iOS lacks these options.
+  '[callee.property.name=/^(NumberFormat|toLocaleString)$/] Property[key.name=/^(notation|compactDisplay|signDisplay)$/]',
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android']),
   expoConfig,
@@ -74,15 +113,22 @@ module.exports = defineConfig([
   },
   {
     files: ['{app,src}/**/*.{ts,tsx}', 'index.ts'],
+    ignores: ['**/*.test.ts'],
     rules: {
       'no-console': 'error',
-      'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        ...UNSUPPORTED_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...UNSUPPORTED_PROPERTIES.map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+      ],
       'no-restricted-syntax': [
         'error',
-        {
-          selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
-          message: 'Pass a stand-in from dev/ instead.',
-        },
+        WEB_BRANCH_RESTRICTION,
+        ...UNSUPPORTED_SELECTORS.map((selector) => ({ selector, message: HERMES_MESSAGE })),
       ],
     },
   },
