@@ -5,6 +5,8 @@ export type MemoryKeyValueStore = KeyValueStore & {
   readKeys: string[];
   /** While true, `setItem` rejects as it does on a full disk. */
   isFull: boolean;
+  /** `multiGet` rejects if it includes one of these keys, as it does on Android for a value above 2 MB. */
+  unreadableKeys: string[];
 };
 
 export function createMemoryKeyValueStore(initialEntries: Record<string, string> = {}): MemoryKeyValueStore {
@@ -13,9 +15,13 @@ export function createMemoryKeyValueStore(initialEntries: Record<string, string>
     entries,
     readKeys: [],
     isFull: false,
+    unreadableKeys: [],
     getAllKeys: async () => [...entries.keys()],
     async multiGet(keys) {
       store.readKeys.push(...keys);
+      if (keys.some((key) => store.unreadableKeys.includes(key))) {
+        throw new Error('Row too big to fit into CursorWindow');
+      }
       return keys.map((key) => [key, entries.get(key) ?? null] as const);
     },
     async setItem(key, value) {

@@ -8,6 +8,10 @@ import { Notice } from '@/ui/notice';
 const PROBLEM_TEXTS: Record<StorageProblem, { title: string; detail: string }> = {
   corrupt: { title: 'Some saved data was damaged', detail: 'It was set aside. Everything else is intact.' },
   newerVersion: { title: 'Some saved data needs a newer Rowhelm', detail: 'It is kept. Update the app to use it.' },
+  readFailed: {
+    title: 'Some saved data could not be read',
+    detail: 'Nothing was deleted. Restart Rowhelm to try again.',
+  },
   writeFailed: {
     title: 'Could not save on this phone',
     detail: 'Its storage may be full. Recent changes may be gone after a restart.',

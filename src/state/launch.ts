@@ -7,10 +7,10 @@ import { loadLaunchStores } from './stores';
 
 /** Reads the stored state and decides whether the app starts locked. It sends no request. */
 export async function loadAppRuntime(runtime: AppRuntime): Promise<void> {
-  const { services, stores } = runtime;
-  // iOS keeps keychain entries after an uninstall, which empties the key-value store.
-  if ((await services.keyValueStore.getAllKeys()).length === 0) {
-    await services.tokenStore.deleteAllTokens();
+  const { services, storage, stores } = runtime;
+  // iOS keeps keychain entries after an uninstall, which deletes the profiles. The next launch repeats a failed purge.
+  if ((await storage.listKeys('profiles/')).length === 0) {
+    await Promise.allSettled([services.tokenStore.deleteAllTokens()]);
   }
   await loadLaunchStores(stores);
   await initializeLock(runtime);

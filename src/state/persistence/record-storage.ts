@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { AppError } from '@/domain/failure';
-import type { Services } from '@/services';
+import type { KeyValueStore, Services } from '@/services';
 
 const FORMAT_VERSION = 1;
 const QUARANTINE_PREFIX = 'quarantine/';
 
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 
-export type StorageProblem = 'corrupt' | 'newerVersion' | 'writeFailed';
+export type StorageProblem = 'corrupt' | 'newerVersion' | 'readFailed' | 'writeFailed';
 
 /** Versioned, validated JSON records in the key-value store. */
 export type RecordStorage = {
@@ -17,7 +17,7 @@ export type RecordStorage = {
   problems: StoreApi<readonly StorageProblem[]>;
   reportProblem(problem: StorageProblem): void;
   listKeys(prefix: string): Promise<string[]>;
-  /** Resolves the valid records among `keys`. An invalid one is reported, and its text is preserved. */
+  /** Resolves the valid records among `keys`. An invalid or unreadable one is reported, and not deleted. */
   readRecords<Data>(keys: readonly string[], schema: z.ZodType<Data>): Promise<Data[]>;
   /** Writes and deletions apply in call order, and reject with the `deviceStorage` failure. */
   writeRecord(key: string, data: unknown): Promise<void>;
@@ -32,18 +32,18 @@ export function createRecordStorage({
 }: Pick<Services, 'keyValueStore' | 'clock'>): RecordStorage {
   const problems = createStore<readonly StorageProblem[]>(() => []);
   const unreadableTextsByKey = new Map<string, string>();
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  let lastOperation: Promise<unknown> = Promise.resolve();
 
   function reportProblem(problem: StorageProblem): void {
     problems.setState((current) => (current.includes(problem) ? current : [...current, problem]), true);
   }
 
-  function enqueueWrite(operation: () => Promise<void>): Promise<void> {
-    const write = lastWrite.then(operation).catch(() => {
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = lastOperation.then(operation).catch(() => {
       throw new AppError({ kind: 'deviceStorage' });
     });
-    lastWrite = Promise.allSettled([write]);
-    return write;
+    lastOperation = Promise.allSettled([result]);
+    return result;
   }
 
   async function quarantineRecord(key: string): Promise<void> {
@@ -59,9 +59,23 @@ export function createRecordStorage({
     return (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
   }
 
+  // One entry, such as one above Android's 2 MB row limit, fails every read that AsyncStorage batches with it.
+  // So reads are queued, and a failed one is repeated for each key.
+  async function readEntries(keys: readonly string[]): ReturnType<KeyValueStore['multiGet']> {
+    try {
+      return await enqueueOperation(() => keyValueStore.multiGet(keys));
+    } catch {
+      if (keys.length > 1) {
+        return (await Promise.all(keys.map((key) => readEntries([key])))).flat();
+      }
+      reportProblem('readFailed');
+      return [];
+    }
+  }
+
   async function readRecords<Data>(keys: readonly string[], schema: z.ZodType<Data>): Promise<Data[]> {
     const records: Data[] = [];
-    for (const [key, text] of keys.length > 0 ? await keyValueStore.multiGet(keys) : []) {
+    for (const [key, text] of keys.length > 0 ? await readEntries(keys) : []) {
       if (text === null) {
         continue;
       }
@@ -74,7 +88,7 @@ export function createRecordStorage({
       unreadableTextsByKey.set(key, text);
       // A record of a newer release stays under its key, where that release reads it, until a write needs the key.
       if (result.problem === 'corrupt') {
-        await enqueueWrite(() => quarantineRecord(key)).catch(() => reportProblem('writeFailed'));
+        await enqueueOperation(() => quarantineRecord(key)).catch(() => reportProblem('writeFailed'));
       }
     }
     return records;
@@ -92,13 +106,13 @@ export function createRecordStorage({
     listKeys,
     readRecords,
     writeRecord: (key, data) =>
-      enqueueWrite(async () => {
+      enqueueOperation(async () => {
         await quarantineRecord(key);
         await keyValueStore.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data }));
       }),
-    deleteRecords: (keys) => enqueueWrite(() => removeKeys(keys)),
+    deleteRecords: (keys) => enqueueOperation(() => removeKeys(keys)),
     deletePrefix: (prefix) =>
-      enqueueWrite(async () =>
+      enqueueOperation(async () =>
         removeKeys([...(await listKeys(prefix)), ...(await listKeys(QUARANTINE_PREFIX + prefix))]),
       ),
   };
