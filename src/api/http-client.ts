@@ -47,7 +47,13 @@ export function encodePath(literals: TemplateStringsArray, ...segments: string[]
 }
 
 export function createHttpClient({ baseUrl, clock, getHeaders, classifyApiError }: HttpClientOptions): HttpClient {
-  const axiosInstance = createAxiosInstance({ baseURL: baseUrl, allowAbsoluteUrls: false, validateStatus: null });
+  const axiosInstance = createAxiosInstance({
+    baseURL: baseUrl,
+    allowAbsoluteUrls: false,
+    validateStatus: null,
+    // React Native's default is true: it stores cookies on disk and sends them with the requests of every profile.
+    withCredentials: false,
+  });
   // The platform counts its rate limit per endpoint and project.
   const retryTimesByEndpoint = new Map<string, number>();
 

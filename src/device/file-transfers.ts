@@ -1,12 +1,11 @@
 import { Directory, File, UploadType } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { AppError, type Failure } from '@/domain/failure';
 import { getUnusedFileName } from '@/domain/file-name';
 import type { DownloadOutcome, DownloadRequest, FileTransfers, UploadRequest, UploadResponse } from '@/services';
 
-import { allocateTemporaryFile } from './sharing';
+import { allocateTemporaryFile, openShareSheet } from './sharing';
 
 // expo-file-system reports these causes only in the text of its errors.
 const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
@@ -82,7 +81,7 @@ async function downloadFile(request: DownloadRequest): Promise<DownloadOutcome> 
       await saveToPickedDirectory(file);
       return 'saved';
     }
-    await shareAsync(file.uri, { mimeType });
+    await openShareSheet(file, mimeType);
     return 'shared';
   } finally {
     deleteFile();

@@ -30,12 +30,17 @@ export function allocateTemporaryFile(fileName: string): { file: File; deleteFil
   return { file: new File(directory, sanitizeFileName(fileName)), deleteFile: () => deleteDirectory(directory) };
 }
 
+export function openShareSheet(file: File, mimeType: string): Promise<void> {
+  // Given a type, iOS shares a copy with that type's extension appended ("a.jpg.jpeg"), and keeps the copy on disk.
+  return shareAsync(file.uri, Platform.OS === 'android' ? { mimeType } : {});
+}
+
 /** Has `writeFile` fill a temporary file, opens the share sheet with it and deletes it afterwards. */
 export async function shareTemporaryFile({ fileName, mimeType, writeFile }: TemporaryFile): Promise<void> {
   const { file, deleteFile } = allocateTemporaryFile(fileName);
   try {
     await writeFile(file);
-    await shareAsync(file.uri, { mimeType });
+    await openShareSheet(file, mimeType);
   } catch (error) {
     deleteFile();
     throw error;
@@ -48,8 +53,9 @@ export async function shareTemporaryFile({ fileName, mimeType, writeFile }: Temp
 }
 
 export function createDeviceSharing(): Sharing {
-  // Files remain if the app was terminated while the share sheet was open.
+  // Files remain if the app was terminated while the share sheet was open, or before expo-print's output was moved.
   deleteDirectory(getShareDirectory());
+  deleteDirectory(new Directory(Paths.cache, 'Print'));
   return {
     async shareText(message) {
       await Share.share({ message });

@@ -101,9 +101,7 @@ if (Platform.OS === 'ios') {
   test('an object name cannot choose the local path', async () => {
     await downloadFile({ fileName: '../../Documents/a.png' });
 
-    expect(shareAsync).toHaveBeenCalledWith(`${Paths.cache.uri}shared-files/uuid/Documents-a.png`, {
-      mimeType: 'image/png',
-    });
+    expect(shareAsync).toHaveBeenCalledWith(`${Paths.cache.uri}shared-files/uuid/Documents-a.png`, {});
   });
 
   test('the temporary file is deleted after the share sheet closes', async () => {
