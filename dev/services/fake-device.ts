@@ -32,6 +32,8 @@ export type FakeDeviceState = {
   sharedTexts: string[];
   sharedFiles: TextFile[];
   savedFiles: SavedFile[];
+  /** Copies of picked files that have not been released. */
+  temporaryFileCount: number;
 };
 
 export type FakeDevice = StoreApi<FakeDeviceState>;
@@ -55,6 +57,7 @@ export function createFakeDevice(initialState: Partial<FakeDeviceState> = {}): F
     sharedTexts: [],
     sharedFiles: [],
     savedFiles: [],
+    temporaryFileCount: 0,
     ...initialState,
   }));
 }

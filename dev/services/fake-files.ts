@@ -59,10 +59,14 @@ export function createFakeFileServices(device: FakeDevice): Pick<Services, 'file
         return selection.map(({ name, mimeType, content, byteCount = content.length }) => {
           const file = { uri: `memory:${name}`, name, mimeType, byteCount };
           contentsByFile.set(file, content);
+          device.setState({ temporaryFileCount: contentsByFile.size });
           return file;
         });
       },
-      releaseFile: (file) => void contentsByFile.delete(file),
+      releaseFile(file) {
+        contentsByFile.delete(file);
+        device.setState({ temporaryFileCount: contentsByFile.size });
+      },
     },
     fileTransfers: createMemoryFileTransfers({
       async readFile(file) {
