@@ -14,10 +14,14 @@ import { StackLayout } from './stack-layout';
 
 /** Binds every screen below it to the active profile. A change of profile remounts them, with sheets and toasts. */
 export function ProfileLayout(): ReactNode {
-  const { connections } = useAppRuntime();
-  const isLocked = useSession((session) => session.isLocked);
+  const { connections, session } = useAppRuntime();
+  const isHidden = useSession(({ isLocked, lifecycleState }) => isLocked || lifecycleState === 'background');
   const profile = useActiveProfile();
-  const previousProfileIdRef = useRef(profile?.id);
+  const profileId = profile?.id ?? null;
+  const previousProfileIdRef = useRef(profileId);
+
+  // Otherwise a renewal that unlocks a more recently used profile would switch to it during the user's work.
+  useEffect(() => session.setState({ selectedProfileId: profileId }), [session, profileId]);
 
   // The navigation state outlives the remount, and its routes name the previous profile's projects.
   useEffect(() => {
@@ -36,7 +40,7 @@ export function ProfileLayout(): ReactNode {
     <ConnectionContext key={profile.id} value={connection}>
       <QueryClientProvider client={connection.queryClient}>
         <ProjectListPoller />
-        <ToastHost isSuspended={isLocked}>
+        <ToastHost isSuspended={isHidden}>
           <SheetHost>
             <StackLayout>
               <Stack.Screen name="(tabs)" />

@@ -5,13 +5,19 @@ import type { z } from 'zod';
 import { useAppRuntime } from './app-runtime';
 import type { InterruptedEdit, SessionStore } from './session';
 
-function hasHref(edit: InterruptedEdit, href: Href): boolean {
+export function hasHref(edit: InterruptedEdit, href: Href): boolean {
   return JSON.stringify(edit.href) === JSON.stringify(href);
 }
 
 export function addInterruptedEdit(session: SessionStore, edit: InterruptedEdit): void {
   const otherEdits = session.getState().interruptedEdits.filter((other) => !hasHref(other, edit.href));
   session.setState({ interruptedEdits: [...otherEdits, edit] });
+}
+
+export function removeInterruptedEdits(session: SessionStore, shouldRemove: (edit: InterruptedEdit) => boolean): void {
+  session.setState(({ interruptedEdits }) => ({
+    interruptedEdits: interruptedEdits.filter((edit) => !shouldRemove(edit)),
+  }));
 }
 
 /** Returns the draft that the lock interrupted on the screen at `href`, to use as that screen's initial state. */
@@ -21,9 +27,7 @@ export function useInterruptedDraft<Draft>(href: Href, schema: z.ZodType<Draft>)
 
   useEffect(() => {
     if (edit !== undefined) {
-      session.setState(({ interruptedEdits }) => ({
-        interruptedEdits: interruptedEdits.filter((other) => other !== edit),
-      }));
+      removeInterruptedEdits(session, (other) => other === edit);
     }
   }, [session, edit]);
 

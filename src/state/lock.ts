@@ -46,6 +46,25 @@ export async function initializeLock(runtime: AppRuntime): Promise<void> {
   runtime.session.setState({ isLocked: isLockActive(runtime) });
 }
 
+function lockIfActive(runtime: AppRuntime): void {
+  if (isLockActive(runtime)) {
+    runtime.session.setState(({ lockCount }) => ({ isLocked: true, lockCount: lockCount + 1 }));
+  }
+}
+
+async function handleResume(runtime: AppRuntime, hasTimeoutElapsed: boolean): Promise<void> {
+  const hadPasscode = runtime.session.getState().authenticationMethod !== 'none';
+  // Before the first await, so that no frame shows data.
+  if (hasTimeoutElapsed) {
+    lockIfActive(runtime);
+  }
+  await refreshAuthenticationMethod(runtime);
+  // The passcode can have been set while the app was in the background.
+  if (hasTimeoutElapsed && !hadPasscode) {
+    lockIfActive(runtime);
+  }
+}
+
 /** Locks the app when it leaves the background after the timeout. A system prompt is `inactive`, which never counts. */
 export function watchBackgroundTime(runtime: AppRuntime): Unsubscribe {
   const { appLifecycle, clock } = runtime.services;
@@ -56,11 +75,8 @@ export function watchBackgroundTime(runtime: AppRuntime): Unsubscribe {
     if (lifecycleState === 'background') {
       backgroundStart ??= reading;
     } else if (backgroundStart !== null) {
-      if (isLockActive(runtime) && hasLockTimeoutElapsed(backgroundStart, reading)) {
-        runtime.session.setState(({ lockCount }) => ({ isLocked: true, lockCount: lockCount + 1 }));
-      }
+      void handleResume(runtime, hasLockTimeoutElapsed(backgroundStart, reading));
       backgroundStart = null;
-      void refreshAuthenticationMethod(runtime);
     }
   });
 }

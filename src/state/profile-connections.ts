@@ -7,7 +7,8 @@ import { createStorageClient, type StorageClient } from '@/api/storage/storage-c
 import { AppError } from '@/domain/failure';
 import type { Services } from '@/services';
 
-import { waitUntilUnlocked, type SessionStore } from './session';
+import { waitForSession, type SessionStore } from './session';
+import { getRunStore, stopRun } from './sql/run-store';
 import { createStorageTaskQueue, type StorageTaskQueue } from './storage-tasks';
 import type { Stores } from './stores';
 
@@ -34,7 +35,7 @@ export type ProfileConnections = {
 
 /** Every request awaits this first: none starts while the app is locked, and none is queued while offline. */
 export async function waitForRequestClearance(session: SessionStore): Promise<void> {
-  await waitUntilUnlocked(session);
+  await waitForSession(session, ({ isLocked }) => !isLocked);
   if (!session.getState().isOnline) {
     throw new AppError({ kind: 'offline' });
   }
@@ -106,9 +107,13 @@ export function createProfileConnections(
     listConnections: () => [...connections.values()],
     closeConnection(profileId) {
       const connection = connections.get(profileId);
-      connection?.storageTasks.cancelAllTasks();
-      connection?.evictAllStorageKeys();
-      connection?.queryClient.clear();
+      if (connection === undefined) {
+        return;
+      }
+      stopRun(getRunStore(connection));
+      connection.storageTasks.cancelAllTasks();
+      connection.evictAllStorageKeys();
+      connection.queryClient.clear();
       connections.delete(profileId);
     },
   };

@@ -8,6 +8,7 @@ import type { Project } from '@/domain/project';
 
 import { useAppRuntime, useSession, type AppRuntime } from './app-runtime';
 import { useEntitlement } from './entitlement';
+import { removeInterruptedEdits } from './interrupted-edits';
 import { waitForRequestClearance } from './profile-connections';
 import { fetchProjects, setCachedProjects } from './projects';
 
@@ -59,8 +60,12 @@ export async function addProfile(
 
 /** Validates `token` and stores it. It can belong to another account, so everything cached is replaced. */
 export async function replaceToken(runtime: AppRuntime, profile: Profile, token: string): Promise<void> {
-  const { cachedOrganizations, cachedMembers } = runtime.stores;
+  const { profiles, cachedOrganizations, cachedMembers } = runtime.stores;
   const projects = await validateToken(runtime, profile.id, token);
+  // The profile can be deleted during the request, and nothing could delete its token afterwards.
+  if (!profiles.getState().records.some(({ id }) => id === profile.id)) {
+    throw new AppError({ kind: 'cancelled' });
+  }
   await storeToken(runtime, profile, token);
 
   const belongsToProfile = (record: { profileId: string }): boolean => record.profileId === profile.id;
@@ -73,12 +78,16 @@ export async function replaceToken(runtime: AppRuntime, profile: Profile, token:
 }
 
 /** Deletes the token, cache and history of `profile`. Its record goes last, so a failed deletion can be repeated. */
-export async function deleteProfile({ services, stores, connections }: AppRuntime, profile: Profile): Promise<void> {
+export async function deleteProfile(
+  { services, stores, session, connections }: AppRuntime,
+  profile: Profile,
+): Promise<void> {
   await services.tokenStore.deleteToken(profile.tokenRef);
   const collections = [stores.cachedProjects, stores.cachedOrganizations, stores.cachedMembers, stores.history];
   await Promise.all(collections.map((collection) => collection.deleteProfileRecords(profile.id)));
   await stores.profiles.deleteRecords([profile]);
   connections.closeConnection(profile.id);
+  removeInterruptedEdits(session, ({ profileId }) => profileId === profile.id);
 }
 
 function validateToken({ services, session }: AppRuntime, profileId: string, token: string): Promise<Project[]> {

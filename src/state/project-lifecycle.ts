@@ -7,11 +7,18 @@ import { getStatusInfo } from '@/domain/project-status';
 import { useAppRuntime } from './app-runtime';
 import { useConnection } from './connection-context';
 import { getCachedProjects, setCachedProjects, useProjects } from './projects';
+import { useReportWrite } from './write-reports';
 
 const TRANSITION_STATUSES: Record<LifecycleOperation, string> = {
   pause: 'PAUSING',
   restore: 'COMING_UP',
   restart: 'RESTARTING',
+};
+
+const OPERATION_LABELS: Record<LifecycleOperation, string> = {
+  pause: 'Pause project',
+  restore: 'Resume project',
+  restart: 'Restart project',
 };
 
 export function useLifecycleOperation(
@@ -21,9 +28,11 @@ export function useLifecycleOperation(
   const runtime = useAppRuntime();
   const connection = useConnection();
   const projects = useProjects();
+  const reportWrite = useReportWrite(projectRef);
 
   return useMutation({
-    mutationFn: () => requestLifecycleOperation(connection.client, projectRef, operation),
+    mutationFn: () =>
+      reportWrite(OPERATION_LABELS[operation], requestLifecycleOperation(connection.client, projectRef, operation)),
     // The project list can lag behind an accepted operation. Recording the transition starts the polling that follows it.
     onSuccess() {
       runtime.services.haptics.playFeedback('success');

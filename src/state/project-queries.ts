@@ -21,9 +21,21 @@ export function getDatabaseQueryKey(projectRef: string, ...parts: unknown[]): Qu
   return [projectRef, 'database', ...parts];
 }
 
+/** Invalidates `queryKey` now, and again after each read in progress, whose response can predate the write. */
+export async function invalidateAfterWrite(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  const repeatedInvalidations = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .map(async (query) => {
+      await Promise.allSettled([query.promise]);
+      await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }, { cancelRefetch: false });
+    });
+  await Promise.all([queryClient.invalidateQueries({ queryKey }), ...repeatedInvalidations]);
+}
+
 /** Call it after any write to the database of `projectRef`. */
 export function invalidateDatabaseQueries(queryClient: QueryClient, projectRef: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: getDatabaseQueryKey(projectRef) });
+  return invalidateAfterWrite(queryClient, getDatabaseQueryKey(projectRef));
 }
 
 /**

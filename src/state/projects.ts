@@ -31,7 +31,10 @@ export function getCachedProjects({ stores }: AppRuntime, { profileId, queryClie
 }
 
 export async function setCachedProjects(runtime: AppRuntime, profileId: string, projects: Project[]): Promise<void> {
-  runtime.connections.getConnection(profileId).queryClient.setQueryData(PROJECTS_QUERY_KEY, projects);
+  const { queryClient } = runtime.connections.getConnection(profileId);
+  // The response to an earlier request would replace `projects` with an older list.
+  await queryClient.cancelQueries({ queryKey: PROJECTS_QUERY_KEY });
+  queryClient.setQueryData(PROJECTS_QUERY_KEY, projects);
   await runtime.stores.cachedProjects
     .saveRecord({ id: PROJECTS_RECORD_ID, profileId, data: projects })
     .catch(() => runtime.storage.reportProblem('writeFailed'));

@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Failure } from '@/domain/failure';
 import type { AuthenticationMethod, LifecycleState } from '@/services';
 
 /** SQL that another screen asks the SQL Editor to load. With `projectRef`, the editor targets only that project. */
@@ -16,9 +17,20 @@ export type InterruptedEdit = {
   draft: unknown;
 };
 
+export type ReportedOutcome = { tone: 'success' | 'warning'; title: string; detail?: string } | { failure: Failure };
+
+/** The outcome of a write whose screen closed before the user could see it. */
+export type WriteReport = {
+  profileId: string | undefined;
+  projectRef: string | undefined;
+  /** Names the write for the user, for example "Row of public.orders". */
+  subject: string;
+  outcome: ReportedOutcome;
+};
+
 /** State that lasts until the app restarts. */
 export type Session = {
-  /** The profile that the user selected; `getActiveProfile` also applies the tier limit. */
+  /** The profile that the user selected; `useActiveProfile` also applies the tier limit. */
   selectedProfileId: string | null;
   activeProjectRef: string | null;
   /** The only project that the Free tier may open, once one was opened. */
@@ -27,6 +39,10 @@ export type Session = {
   /** How many times the app has locked after being in the background. */
   lockCount: number;
   interruptedEdits: readonly InterruptedEdit[];
+  pendingWriteCount: number;
+  writeReports: readonly WriteReport[];
+  /** Increases with each entitlement request and purchase, so that an older response can be discarded. */
+  entitlementRevision: number;
   authenticationMethod: AuthenticationMethod;
   isOnline: boolean;
   lifecycleState: LifecycleState;
@@ -43,6 +59,9 @@ export function createSessionStore(): SessionStore {
     isLocked: true,
     lockCount: 0,
     interruptedEdits: [],
+    pendingWriteCount: 0,
+    writeReports: [],
+    entitlementRevision: 0,
     authenticationMethod: 'none',
     isOnline: true,
     lifecycleState: 'active',
@@ -55,13 +74,13 @@ export function activateProject(session: SessionStore, projectRef: string): void
   session.setState({ activeProjectRef: projectRef, lockedProjectRef: projectRef });
 }
 
-export function waitUntilUnlocked(session: SessionStore): Promise<void> {
-  if (!session.getState().isLocked) {
+export function waitForSession(session: SessionStore, isExpected: (state: Session) => boolean): Promise<void> {
+  if (isExpected(session.getState())) {
     return Promise.resolve();
   }
   return new Promise((resolve) => {
-    const unsubscribe = session.subscribe(({ isLocked }) => {
-      if (!isLocked) {
+    const unsubscribe = session.subscribe((state) => {
+      if (isExpected(state)) {
         unsubscribe();
         resolve();
       }

@@ -30,9 +30,12 @@ export function useCachedQuery<Data>({
   );
   const { data, error, isFetching, refetch } = useQuery({
     ...queryOptions,
-    queryFn: async () => {
+    queryFn: async (context) => {
       const response = await fetchData();
-      cache.saveRecord({ id: recordId, profileId, data: response }).catch(() => storage.reportProblem('writeFailed'));
+      // A cancelled query's response is outdated, or belongs to the account of a replaced token.
+      if (!context.signal.aborted) {
+        cache.saveRecord({ id: recordId, profileId, data: response }).catch(() => storage.reportProblem('writeFailed'));
+      }
       return response;
     },
   });

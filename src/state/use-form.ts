@@ -3,6 +3,9 @@ import type { z } from 'zod';
 
 import { getFailure, type Failure } from '@/domain/failure';
 
+import { useAppRuntime } from './app-runtime';
+import { removeInterruptedEdits } from './interrupted-edits';
+
 type FormStatus =
   | { kind: 'editing' | 'submitting' | 'submitted' }
   | { kind: 'invalid'; issues: z.core.$ZodIssue[] }
@@ -33,9 +36,16 @@ export function useForm<Values extends Record<string, string | boolean>, Output>
   { schema, initialValues, onSubmit }: FormOptions<Values, Output>,
   restoredValues?: Values,
 ): Form<Values> {
+  const { session } = useAppRuntime();
   const [values, setValues] = useState(restoredValues ?? initialValues);
   const [status, setStatus] = useState<FormStatus>({ kind: 'editing' });
   const isSubmittingRef = useRef(false);
+
+  function handleSuccess(): void {
+    setStatus({ kind: 'submitted' });
+    // A lock during the request has retained the values as unsaved.
+    removeInterruptedEdits(session, ({ draft }) => draft === values);
+  }
 
   function submitForm(): void {
     if (isSubmittingRef.current) {
@@ -49,10 +59,7 @@ export function useForm<Values extends Record<string, string | boolean>, Output>
     isSubmittingRef.current = true;
     setStatus({ kind: 'submitting' });
     void onSubmit(result.data)
-      .then(
-        () => setStatus({ kind: 'submitted' }),
-        (error) => setStatus({ kind: 'failed', failure: getFailure(error) }),
-      )
+      .then(handleSuccess, (error) => setStatus({ kind: 'failed', failure: getFailure(error) }))
       .finally(() => {
         isSubmittingRef.current = false;
       });

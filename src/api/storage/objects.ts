@@ -85,6 +85,8 @@ export async function createSignedUrl(
     responseSchema: z.object({ signedURL: signedPathTokenSchema }),
     signal,
   });
+  // The app can lock during the request. The URL's next use is a request or a share sheet, and neither may start then.
+  await client.waitForClearance();
   return `${client.baseUrl}${path}?token=${token}`;
 }
 

@@ -68,7 +68,6 @@ export async function downloadObject(
     lifetimeSeconds: DOWNLOAD_URL_LIFETIME_SECONDS,
     signal: request.signal,
   });
-  await client.waitForClearance();
   return runWithStallTimeout(client.clock, request, (controls, cancelTimeout) =>
     client.fileTransfers.downloadFile({
       ...controls,

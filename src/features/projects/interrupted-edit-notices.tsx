@@ -6,9 +6,23 @@ import { useSession } from '@/state/app-runtime';
 import { useConnection } from '@/state/connection-context';
 import { Notice } from '@/ui/notice';
 
-/** Leads back to each form that had unsaved input when the app locked. */
+import { StorageTaskNotices, WriteReportNotices } from './write-notices';
+
+/** Reports the edits whose screens have closed: the outcome of a sent one, and the way back to an unsaved one. */
 export function InterruptedEditNotices(): ReactNode {
+  return (
+    <>
+      <WriteReportNotices />
+      <StorageTaskNotices />
+      <UnsavedEditNotices />
+    </>
+  );
+}
+
+function UnsavedEditNotices(): ReactNode {
   const { profileId } = useConnection();
+  // A pending write can be the save of this edit, which must not be sent a second time.
+  const isPending = useSession((session) => session.pendingWriteCount > 0);
   return useSession((session) => session.interruptedEdits)
     .filter((edit) => edit.profileId === profileId)
     .map(({ href, description }) => (
@@ -18,7 +32,7 @@ export function InterruptedEditNotices(): ReactNode {
         icon={PencilLine}
         title="Unsaved edit"
         detail={description}
-        action={{ label: 'Continue', onPress: () => router.push(href) }}
+        action={{ label: 'Continue', isPending, onPress: () => router.push(href) }}
       />
     ));
 }

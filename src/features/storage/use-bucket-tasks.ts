@@ -7,7 +7,7 @@ import { DEFAULT_MIME_TYPE, getBaseName, getParentPrefix, type StorageObject } f
 import type { FileSource, PickedFile } from '@/services';
 import { useAppRuntime } from '@/state/app-runtime';
 import { useConnection } from '@/state/connection-context';
-import type { SessionStore } from '@/state/session';
+import { waitForSession, type Session } from '@/state/session';
 import { useShowToast } from '@/ui/toast';
 
 import { getObjectsQueryKey, useStorageClient, useTrackWrite } from './storage-queries';
@@ -28,18 +28,8 @@ export type BucketTasks = {
 };
 
 /** A system dialog would cover the Lock screen, and cannot open from the background. */
-function waitUntilVisible(session: SessionStore): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = session.subscribe(resolveIfVisible);
-    function resolveIfVisible(): void {
-      const { isLocked, lifecycleState } = session.getState();
-      if (!isLocked && lifecycleState === 'active') {
-        unsubscribe();
-        resolve();
-      }
-    }
-    resolveIfVisible();
-  });
+function isAppVisible({ isLocked, lifecycleState }: Session): boolean {
+  return !isLocked && lifecycleState === 'active';
 }
 
 export function useBucketTasks(scope: BucketScope): BucketTasks {
@@ -85,7 +75,7 @@ export function useBucketTasks(scope: BucketScope): BucketTasks {
           mimeType: mimeType ?? DEFAULT_MIME_TYPE,
           signal,
           onProgress: reportProgress,
-          waitUntilDialogAllowed: () => waitUntilVisible(session),
+          waitUntilDialogAllowed: () => waitForSession(session, isAppVisible),
         };
         if ((await downloadObject(client, { bucketId, key }, request)) === 'saved') {
           showToast({ message: `Saved ${getBaseName(key)}` });

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { createSqlExecutor } from '@/api/database-query';
 import { executeStatements, type Execution } from '@/database/user-sql/execute-statements';
 import type { ResultLimits } from '@/database/user-sql/plan-rows';
+import { REQUEST_TIMEOUT_MS } from '@/database/user-sql/request-plan';
 import type { Failure } from '@/domain/failure';
 import type { Project } from '@/domain/project';
 import { addRuns, getLocalDate } from '@/domain/quota';
@@ -11,12 +12,14 @@ import type { Statement } from '@/sql/analyze-sql';
 import type { AppRuntime } from '../app-runtime';
 import type { ProfileConnection } from '../profile-connections';
 import { invalidateDatabaseQueries } from '../project-queries';
-import { waitUntilUnlocked } from '../session';
+import { addWriteReport } from '../write-reports';
 import { invalidateCompletionCatalog } from './completion-catalog';
 import { getStoredOutcome, getUnansweredOutcome, trimHistory, type StoredSql } from './history';
-import { getRunStore, setTargetProgress } from './run-store';
+import { getRunStore, setTargetProgress, stopRun } from './run-store';
 
 const MAX_CONCURRENT_TARGET_COUNT = 4;
+// Each request ends within its timeout, so a longer interval between two starts means that the app was suspended.
+const MAX_START_INTERVAL_MS = 2 * REQUEST_TIMEOUT_MS;
 
 export type RunJob = {
   statements: readonly Statement[];
@@ -33,31 +36,55 @@ export async function executeTargets(
   job: RunJob,
   projects: readonly Project[],
 ): Promise<void> {
+  const { session, services } = runtime;
   const limitConcurrency = pLimit(MAX_CONCURRENT_TARGET_COUNT);
+  let lastStartTimeMs = services.clock.getTime();
+
+  async function startTarget(project: Project): Promise<void> {
+    if (getRunStore(connection).getState().phase === 'stopping') {
+      return;
+    }
+    const nowMs = services.clock.getTime();
+    if (session.getState().isLocked || nowMs - lastStartTimeMs > MAX_START_INTERVAL_MS) {
+      stopInterruptedRun(runtime, connection);
+      return;
+    }
+    lastStartTimeMs = nowMs;
+    await executeTarget(runtime, connection, job, project);
+  }
+
+  // A paused target sends nothing, so it fails without waiting for a slot.
   await Promise.all(
-    projects.map((project) => {
-      const startTarget = (): Promise<void> => executeTarget(runtime, connection, job, project);
-      // A paused target sends nothing, so it fails without waiting for a slot.
-      return project.status === 'PAUSED' ? startTarget() : limitConcurrency(startTarget);
-    }),
+    projects.map((project) =>
+      project.status === 'PAUSED' ? startTarget(project) : limitConcurrency(startTarget, project),
+    ),
   );
   await trimHistory(runtime.stores.history).catch(() => runtime.storage.reportProblem('writeFailed'));
 }
 
+/** The user can return hours later, and then does not expect the queued targets to be sent. */
+function stopInterruptedRun({ session }: AppRuntime, connection: ProfileConnection): void {
+  stopRun(getRunStore(connection));
+  addWriteReport(session, {
+    profileId: connection.profileId,
+    projectRef: undefined,
+    subject: 'Rowhelm was in the background.',
+    outcome: {
+      tone: 'warning',
+      title: 'Broadcast stopped',
+      detail: 'The SQL tab lists the projects it did not reach.',
+    },
+  });
+}
+
 async function executeTarget(
-  { services, session, storage, stores }: AppRuntime,
+  { services, storage, stores }: AppRuntime,
   connection: ProfileConnection,
   { statements, storedSql, limits, isDryRun, broadcastId }: RunJob,
   project: Project,
 ): Promise<void> {
   const { clock } = services;
   const runStore = getRunStore(connection);
-  // No request starts while the app is locked, and the history must not list one that is still waiting.
-  await waitUntilUnlocked(session);
-  if (runStore.getState().phase === 'stopping') {
-    return;
-  }
-
   const record = {
     id: services.createId(),
     profileId: connection.profileId,

@@ -12,7 +12,8 @@ import {
 import type { Project } from '@/domain/project';
 import { useServices } from '@/services-context';
 import { useConnection } from '@/state/connection-context';
-import { useScreenQuery } from '@/state/project-queries';
+import { invalidateAfterWrite, useScreenQuery } from '@/state/project-queries';
+import { useReportWrite } from '@/state/write-reports';
 
 export type KeyChange =
   | { kind: 'revoke'; key: ApiKey }
@@ -23,6 +24,17 @@ type ChangeReport = { title: string; detail: string };
 
 function getApiKeysQueryKey(projectRef: string): QueryKey {
   return [projectRef, 'apiKeys'];
+}
+
+function describeChange(change: KeyChange): string {
+  switch (change.kind) {
+    case 'revoke':
+      return `Revoke “${change.key.name}”`;
+    case 'create':
+      return 'Create a key';
+    case 'setLegacyEnabled':
+      return change.isEnabled ? 'Enable legacy keys' : 'Disable legacy keys';
+  }
 }
 
 export function useApiKeys(project: Project): UseQueryResult<ApiKeyList> {
@@ -40,6 +52,7 @@ export function useKeyChange(projectRef: string): UseMutationResult<ChangeReport
   const { clipboard, clock, haptics } = useServices();
   const connection = useConnection();
   const { client, queryClient } = connection;
+  const reportWrite = useReportWrite(projectRef);
 
   async function applyChange(change: KeyChange): Promise<ChangeReport> {
     switch (change.kind) {
@@ -61,12 +74,13 @@ export function useKeyChange(projectRef: string): UseMutationResult<ChangeReport
   }
 
   return useMutation({
-    mutationFn: applyChange,
+    mutationFn: (change) =>
+      reportWrite(describeChange(change), applyChange(change), (report) => ({ tone: 'success', ...report })),
     onSuccess: () => haptics.playFeedback('success'),
     // Also after a failure, because its outcome can be unknown.
     onSettled() {
       connection.evictStorageKey(projectRef);
-      void queryClient.invalidateQueries({ queryKey: getApiKeysQueryKey(projectRef) });
+      void invalidateAfterWrite(queryClient, getApiKeysQueryKey(projectRef));
     },
   });
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -35,6 +36,14 @@ export function useSqlRunner(): SqlRunner {
 
   // A confirmation that is never answered would block all later runs of the profile.
   useEffect(() => () => confirmation?.resolve('cancel'), [confirmation]);
+
+  // An unlock or a link leaves the screen. On return, the editor can target another project than the confirmation.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) {
+      confirmation?.resolve('cancel');
+    }
+  }, [confirmation, isFocused]);
 
   async function confirmRun(details: RunConfirmation): Promise<RunChoice> {
     const choice = await new Promise<RunChoice>((resolve) => setConfirmation({ ...details, resolve }));

@@ -9,7 +9,8 @@ import { parseCellInput } from '@/domain/cell-input';
 import { getFailure, type Failure } from '@/domain/failure';
 import { getColumn } from '@/domain/table';
 import { getCell, getRowKey, NULL_CELL, type CellChange } from '@/domain/table-row';
-import { useInterruptedDraft } from '@/state/interrupted-edits';
+import { useAppRuntime } from '@/state/app-runtime';
+import { hasHref, removeInterruptedEdits, useInterruptedDraft } from '@/state/interrupted-edits';
 import { useExecuteSql } from '@/state/project-queries';
 import { useShowToast } from '@/ui/toast';
 
@@ -53,6 +54,7 @@ export type RowEditor = RowSnapshot & {
 };
 
 export function useRowEditor(projectRef: string, initialSnapshot: RowSnapshot): RowEditor {
+  const { session } = useAppRuntime();
   const queryClient = useQueryClient();
   const executeSql = useExecuteSql(projectRef);
   const showToast = useShowToast();
@@ -64,6 +66,10 @@ export function useRowEditor(projectRef: string, initialSnapshot: RowSnapshot): 
   const [fieldErrors, setFieldErrors] = useState<readonly FieldError[]>([]);
 
   function applyOutcome({ result }: WriteOutcome): void {
+    if (result.kind === 'stored' || result.kind === 'deleted') {
+      // A lock during the request has retained the edits as unsaved. Continuing them would repeat the write.
+      removeInterruptedEdits(session, (edit) => hasHref(edit, href));
+    }
     if (result.kind === 'stored') {
       setSnapshot({ table, row: result.row });
       setEdits([]);

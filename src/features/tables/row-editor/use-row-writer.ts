@@ -2,11 +2,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
 import { isOutcomeUnknown } from '@/domain/failure';
-import type { TableInfo } from '@/domain/table';
+import { formatTableName, type TableInfo } from '@/domain/table';
 import { useServices } from '@/services-context';
 import { invalidateDatabaseQueries, useExecuteSql } from '@/state/project-queries';
+import { useReportWrite } from '@/state/write-reports';
 
 import { replaceCachedRow } from '../table-queries';
+import { describeWriteOutcome } from './describe-write-outcome';
 import { sendWrite, verifyOutcome, type WriteOutcome, type WriteRequest } from './write-outcome';
 
 export type RowWriter = {
@@ -27,6 +29,7 @@ export function useRowWriter(
   const queryClient = useQueryClient();
   const executeSql = useExecuteSql(projectRef);
   const { haptics } = useServices();
+  const reportWrite = useReportWrite(projectRef);
   const [isWriting, setIsWriting] = useState(false);
   const [outcome, setOutcome] = useState<WriteOutcome | null>(null);
   const isWritingRef = useRef(false);
@@ -43,6 +46,14 @@ export function useRowWriter(
     void invalidateDatabaseQueries(queryClient, projectRef);
   }
 
+  async function verifyIfUnknown(firstOutcome: WriteOutcome): Promise<WriteOutcome> {
+    if (firstOutcome.result.kind !== 'failed' || !isOutcomeUnknown(firstOutcome.result.failure)) {
+      return firstOutcome;
+    }
+    setOutcome(firstOutcome);
+    return verifyOutcome(executeSql, table, firstOutcome);
+  }
+
   async function settleWrite(getOutcome: () => Promise<WriteOutcome>): Promise<void> {
     if (isWritingRef.current) {
       return;
@@ -50,11 +61,8 @@ export function useRowWriter(
     isWritingRef.current = true;
     setIsWriting(true);
     setOutcome(null);
-    let newOutcome = await getOutcome();
-    if (newOutcome.result.kind === 'failed' && isOutcomeUnknown(newOutcome.result.failure)) {
-      setOutcome(newOutcome);
-      newOutcome = await verifyOutcome(executeSql, table, newOutcome);
-    }
+    const subject = `Row of ${formatTableName(table)}`;
+    const newOutcome = await reportWrite(subject, getOutcome().then(verifyIfUnknown), describeWriteOutcome);
     const isApplied = newOutcome.result.kind === 'stored' || newOutcome.result.kind === 'deleted';
     haptics.playFeedback(isApplied ? 'success' : 'warning');
     updateCache(newOutcome);
