@@ -12,8 +12,18 @@ import type { TokenStore } from '@/services';
 const INDEX_KEY = 'token-index';
 const OPTIONS: SecureStoreOptions = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
+// Android resolves null for some entries that it cannot decrypt, and rejects for others.
+function readItem(key: string): Promise<string | null> {
+  return getItemAsync(key, OPTIONS).catch((error: { code?: string }) => {
+    if (error.code !== 'ERR_DECRYPT') {
+      throw error;
+    }
+    return null;
+  });
+}
+
 async function readIndex(): Promise<string[]> {
-  const index = await getItemAsync(INDEX_KEY, OPTIONS);
+  const index = await readItem(INDEX_KEY);
   return index ? index.split('\n') : [];
 }
 
@@ -22,7 +32,7 @@ function writeIndex(tokenRefs: readonly string[]): Promise<void> {
 }
 
 export const secureTokenStore: TokenStore = {
-  getToken: (tokenRef) => getItemAsync(tokenRef, OPTIONS),
+  getToken: readItem,
 
   async setToken(tokenRef, token) {
     await writeIndex([...(await readIndex()), tokenRef]);

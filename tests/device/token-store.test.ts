@@ -1,4 +1,4 @@
-import { setItemAsync } from 'expo-secure-store';
+import { getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import { secureTokenStore } from '@/device/token-store';
 
@@ -6,7 +6,7 @@ const mockKeychain = new Map<string, string>();
 
 jest.mock('expo-secure-store', () => ({
   WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'whenUnlockedThisDeviceOnly',
-  getItemAsync: async (key: string) => mockKeychain.get(key) ?? null,
+  getItemAsync: jest.fn(async (key: string) => mockKeychain.get(key) ?? null),
   setItemAsync: jest.fn(async (key: string, value: string) => void mockKeychain.set(key, value)),
   deleteItemAsync: async (key: string) => void mockKeychain.delete(key),
 }));
@@ -28,6 +28,20 @@ test('deleting one token leaves the other', async () => {
     null,
     'sbp_b',
   ]);
+});
+
+test('a token that cannot be decrypted is absent', async () => {
+  jest.mocked(getItemAsync).mockRejectedValueOnce({ code: 'ERR_DECRYPT' });
+
+  expect(await secureTokenStore.getToken('token.a')).toBeNull();
+});
+
+test('a token can be replaced although the index cannot be decrypted', async () => {
+  jest.mocked(getItemAsync).mockRejectedValueOnce({ code: 'ERR_DECRYPT' });
+
+  await secureTokenStore.setToken('token.a', 'sbp_new');
+
+  expect(await secureTokenStore.getToken('token.a')).toBe('sbp_new');
 });
 
 test('deleting all tokens empties the keychain', async () => {
