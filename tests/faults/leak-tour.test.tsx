@@ -17,6 +17,7 @@ const PROJECT_HREF = `/project/${STOREFRONT_REF}`;
 const SECRET_PATTERNS = {
   token: /sbp_/,
   'API key': /sb_(secret|publishable)_[\w-]{8}|eyJ[\w-]+\./,
+  'JWT secret': /jwt.secret/,
   'signed URL': /token=/,
   'member email': /@members\.example/,
   'row value': /WINTER10|STAFF|SPRING/,
@@ -54,6 +55,12 @@ async function shareHealthReport({ device }: RenderedApp) {
   await openLink(`${PROJECT_HREF}/health`);
   await pressButton('Share PDF');
   await waitUntil(() => device.getState().sharedFiles.length === 1);
+}
+
+async function runAudit() {
+  await openLink(`${PROJECT_HREF}/audit`);
+  await pressButton('Run audit');
+  await screen.findByText('public.coupons');
 }
 
 async function rotateSecretKey() {
@@ -120,6 +127,7 @@ describe('after a tour of every feature', () => {
     await editRow();
     await transferFiles(app);
     await shareHealthReport(app);
+    await runAudit();
     await rotateSecretKey();
     await runStatements();
     await listMembers();
@@ -139,9 +147,12 @@ describe('after a tour of every feature', () => {
     expect(pattern.exec(storedText)?.[0]).toBeUndefined();
   });
 
-  test.each(['token', 'API key', 'member email'] as const)('no %s was ever in a query or mutation', (name) => {
-    expect(SECRET_PATTERNS[name].exec(cacheText)?.[0]).toBeUndefined();
-  });
+  test.each(['token', 'API key', 'JWT secret', 'member email'] as const)(
+    'no %s was ever in a query or mutation',
+    (name) => {
+      expect(SECRET_PATTERNS[name].exec(cacheText)?.[0]).toBeUndefined();
+    },
+  );
 
   test('no copy of a picked file remains', () => {
     expect(app.device.getState().temporaryFileCount).toBe(0);
