@@ -39,7 +39,7 @@ test('a finding shows its policy and what the fix blocks', async () => {
   await pressButton('public.reviews');
 
   expect(await screen.findByText(/^create policy "edit reviews".*to authenticated using \(true\);$/)).toBeVisible();
-  expect(screen.getByText(/update only rows whose user_id is theirs/)).toBeVisible();
+  expect(screen.getByText(/blocks signed-out visitors, and anyone who uses it to update other rows/)).toBeVisible();
 });
 
 test('a finding of the platform is in a collapsed group, and says that the fix cannot be applied', async () => {

@@ -92,7 +92,7 @@ function dropPermissivePolicy(table: Relation, policy: Policy): PolicyFix {
 }
 
 function describeOwnerLimit(policy: Policy, columnName: string): string {
-  return `${formatPolicyName(policy)} will let signed-in users ${describePolicyCommands(policy)} only rows whose ${columnName} is theirs. It blocks other rows and signed-out visitors.`;
+  return `Limits ${formatPolicyName(policy)} to rows whose ${columnName} is the caller’s. That blocks signed-out visitors, and anyone who uses it to ${describePolicyCommands(policy)} other rows.`;
 }
 
 function describePolicyCommands({ command }: Policy): string {
