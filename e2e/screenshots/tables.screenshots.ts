@@ -8,22 +8,20 @@ import { captureFailureStates, captureScreen } from './capture-screen';
 const storedRecords = { 'project-labels': { productionProjectRefs: [STOREFRONT_REF] } };
 const LONG_PRESS_MS = 800;
 
-async function pressButtons(app: BrowserApp, ...names: string[]) {
-  for (const name of names) {
-    await app.pressButton(name);
-  }
+async function navigateApp(app: BrowserApp, ...buttonNames: string[]) {
+  await app.pressButtons(...buttonNames);
   return app;
 }
 
 async function openStorefront(...buttonNames: string[]) {
-  return pressButtons(await openApp({ storedRecords }), 'storefront', 'Tables', ...buttonNames);
+  return navigateApp(await openApp({ storedRecords }), 'storefront', 'Tables', ...buttonNames);
 }
 
 async function openFixtureTable(tableName: string) {
   await queryDatabase(SANDBOX_REF, readFixture('row-types.sql'));
-  const app = await pressButtons(await openApp(), 'sandbox', 'Tables', 'Pick a schema', 'row_types');
+  const app = await navigateApp(await openApp(), 'sandbox', 'Tables', 'Pick a schema', 'row_types');
   await app.enterText('Search tables', tableName);
-  return pressButtons(app, tableName);
+  return navigateApp(app, tableName);
 }
 
 test('tables', async () => {
@@ -40,7 +38,7 @@ test('tables', async () => {
 });
 
 test('an empty schema', async () => {
-  const app = await pressButtons(await openApp(), 'sandbox', 'Tables');
+  const app = await navigateApp(await openApp(), 'sandbox', 'Tables');
   await app.waitForText('No tables in this schema');
   await captureScreen(app, 'tables-empty');
 });
@@ -103,7 +101,7 @@ test('a long value', async () => {
   await app.getByRole('button', /^Show more/).waitFor();
   await captureScreen(app, 'table-cell');
 
-  await pressButtons(app, 'Copy row', 'Row 1');
+  await app.pressButtons('Copy row', 'Row 1');
   await app.waitForText('Load all');
   await captureScreen(app, 'row-long-value');
 });
@@ -126,7 +124,7 @@ test('editing a row', async () => {
   await captureScreen(app, 'row-saved');
 
   await app.enterText('total', '-5');
-  await pressButtons(app, 'Save 1 change', 'Save');
+  await app.pressButtons('Save 1 change', 'Save');
   await app.waitForText('Not saved');
   await captureScreen(app, 'row-constraint-error');
 
@@ -142,12 +140,12 @@ test('a save that does not go through', async () => {
   const app = await openStorefront('customers', 'Row 1');
   await app.enterText('name', 'Ada Lovelace');
   await platform.addFault({ ...SQL_WRITES, effect: 'dropBeforeExecution', requestCount: 1 });
-  await pressButtons(app, 'Save 1 change', 'Save');
+  await app.pressButtons('Save 1 change', 'Save');
   await app.waitForText('The change is not there');
   await captureScreen(app, 'row-not-applied', { allSizes: true });
 
   await queryDatabase(STOREFRONT_REF, `update customers set name = 'Ada King'`);
-  await pressButtons(app, 'Save 1 change', 'Save');
+  await app.pressButtons('Save 1 change', 'Save');
   await app.waitForText('Back to the row');
   await captureScreen(app, 'row-conflict');
 });

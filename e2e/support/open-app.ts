@@ -81,6 +81,11 @@ export async function openApp({ tier = 'business', accounts = ['work'], device =
     page,
     getByRole,
     pressButton: (name: Name) => getByRole('button', name).click(),
+    async pressButtons(...names: Name[]) {
+      for (const name of names) {
+        await getByRole('button', name).click();
+      }
+    },
     selectTab: (name: Name) => getByRole('tab', name).click(),
     enterText: (label: Name, text: string) => page.getByLabel(label, { exact: true }).and(exposedElements).fill(text),
     waitForText: (text: Name) => page.getByText(text, { exact: true }).and(exposedElements).first().waitFor(),

@@ -6,7 +6,7 @@ import { TextInput, View } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { TEXT_STYLES } from './text';
-import { VERBATIM_INPUT_PROPS } from './text-field';
+import { getVerbatimText, VERBATIM_INPUT_PROPS } from './verbatim-input';
 import { createThemedStyles, useColors } from './theme';
 import { MAX_COMPACT_FONT_SCALE, RADII, SPACING, TOUCH_TARGET_SIZE } from './tokens';
 
@@ -43,7 +43,7 @@ export function SearchField({
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         returnKeyType="search"
         value={value}
-        onChangeText={onChangeText}
+        onChangeText={(text) => onChangeText(getVerbatimText(value, text))}
         onSubmitEditing={() => onSubmit?.()}
         autoFocus={autoFocus}
         style={styles.input}

@@ -6,7 +6,7 @@ import type { TextRange } from '@/sql/lexer';
 import { SqlSpans } from './code-block';
 import { useComponentOverrides, type StyledTextInputProps } from './component-overrides';
 import { TEXT_STYLES } from './text';
-import { VERBATIM_INPUT_PROPS } from './text-field';
+import { VERBATIM_INPUT_PROPS } from './verbatim-input';
 import { createThemedStyles, useColors } from './theme';
 import { MAX_FONT_SCALE } from './tokens';
 

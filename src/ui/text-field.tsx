@@ -1,20 +1,11 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { Column } from './layout';
 import { Text, TEXT_STYLES } from './text';
 import { createThemedStyles, useColors } from './theme';
 import { MAX_FONT_SCALE, RADII, SPACING } from './tokens';
-
-/** Stops the keyboard from correcting, capitalizing or completing what the user types. */
-export const VERBATIM_INPUT_PROPS = {
-  autoCapitalize: 'none',
-  autoComplete: 'off',
-  autoCorrect: false,
-  spellCheck: false,
-  smartInsertDelete: false,
-  importantForAutofill: 'no',
-} as const satisfies TextInputProps;
+import { getVerbatimText } from './verbatim-input';
 
 type FieldFrameProps = {
   label: string;
@@ -60,6 +51,7 @@ export function TextField({
   isHighlighted,
   isMonospace,
   trailing,
+  onChangeText,
   onFocus,
   onBlur,
   style,
@@ -68,12 +60,14 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const isVerbatim = inputProps.autoCorrect === false;
   return (
     <FieldFrame label={label} header={header} errorText={errorText} isHighlighted={isHighlighted || isFocused}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.mutedText}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        onChangeText={(text) => onChangeText?.(isVerbatim ? getVerbatimText(inputProps.value ?? '', text) : text)}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

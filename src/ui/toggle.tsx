@@ -15,12 +15,9 @@ export function Toggle({ label, value, onChange, isDisabled }: ToggleProps): Rea
   const { Switch: SwitchComponent = Switch } = useComponentOverrides();
   return (
     <SwitchComponent
-      accessible
       aria-label={label}
       value={value}
       disabled={isDisabled}
-      aria-checked={value}
-      aria-disabled={isDisabled}
       trackColor={{ false: colors.separator, true: colors.success.shape }}
       thumbColor={ON_SOLID_COLOR}
       onValueChange={(newValue) => {

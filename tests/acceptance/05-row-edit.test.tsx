@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openItemsTable, pressButtons } from '@tests/support/table-actions';
-import { enterText, pressButton } from '@tests/support/user-actions';
+import { openItemsTable } from '@tests/support/table-actions';
+import { enterText, pressButton, pressButtons } from '@tests/support/user-actions';
 
 test('reopening a saved row shows the new value', async () => {
   await openItemsTable(`create table items (id int primary key, label text); insert into items values (1, 'old')`);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTableDetail, pressButtons } from '@tests/support/table-actions';
+import { openTableDetail } from '@tests/support/table-actions';
+import { pressButtons } from '@tests/support/user-actions';
 
 test('a deleted row is gone from the list', async () => {
   await openTableDetail('coupons');

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SQL_READS, SQL_WRITES, STOREFRONT_REF } from '@tests/support/platform';
 import { openLink, renderApp } from '@tests/support/render-app';
-import { openItemsTable, openTableDetail, pressButtons } from '@tests/support/table-actions';
-import { enterText, pressButton } from '@tests/support/user-actions';
+import { openItemsTable, openTableDetail } from '@tests/support/table-actions';
+import { enterText, pressButton, pressButtons } from '@tests/support/user-actions';
 
 import { describeReadFaults, describeWriteFaults } from './describe-faults';
 

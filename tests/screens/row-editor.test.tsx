@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { queryDatabase } from '@tests/support/database';
 import { countRequests, platform, SANDBOX_REF, SQL_READS, SQL_WRITES } from '@tests/support/platform';
-import { openItemsTable, openTableDetail, pressButtons } from '@tests/support/table-actions';
-import { enterText, findHeading, pressButton } from '@tests/support/user-actions';
+import { openItemsTable, openTableDetail } from '@tests/support/table-actions';
+import { enterText, findHeading, pressButton, pressButtons } from '@tests/support/user-actions';
 
 /** Opens the only row of a table whose column `value` has `type` and holds `literal`. */
 async function openRow(type = 'text', literal = `'old'`) {

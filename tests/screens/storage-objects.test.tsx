@@ -121,6 +121,14 @@ test('a key with URL syntax previews its own text', async () => {
   expect(await screen.findByText('chosen one')).toBeVisible();
 });
 
+test('a key with a percent sign does not open the object that it would decode to', async () => {
+  await openBucket({ 'A.txt': 'other', '%41.txt': 'chosen one' });
+
+  await pressButton('%41.txt');
+
+  expect(await screen.findByRole('heading', { name: '%41.txt' })).toBeVisible();
+});
+
 test('a large text object is not previewed', async () => {
   await openBucket({ 'a.txt': 'x'.repeat(256 * 1024 + 1) });
 

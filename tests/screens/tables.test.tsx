@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { queryDatabase } from '@tests/support/database';
 import { platform, SANDBOX_REF, SQL_READS, STOREFRONT_REF } from '@tests/support/platform';
 import { renderApp } from '@tests/support/render-app';
-import { openItemsTable, openTableDetail, pressButtons } from '@tests/support/table-actions';
-import { enterText, findHeading, pressButton, selectTab } from '@tests/support/user-actions';
+import { openItemsTable, openTableDetail } from '@tests/support/table-actions';
+import { enterText, findHeading, pressButton, pressButtons, selectTab } from '@tests/support/user-actions';
 
 const PAGED_ITEMS = `
   create table items (id int primary key, label text);

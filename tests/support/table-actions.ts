@@ -1,13 +1,7 @@
 import { queryDatabase } from './database';
 import { SANDBOX_REF, STOREFRONT_REF } from './platform';
 import { renderApp } from './render-app';
-import { pressButton } from './user-actions';
-
-export async function pressButtons(...names: (string | RegExp)[]) {
-  for (const name of names) {
-    await pressButton(name);
-  }
-}
+import { pressButtons } from './user-actions';
 
 /** Opens Table Detail on the Free tier. */
 export function openTableDetail(table: string, ref = STOREFRONT_REF) {

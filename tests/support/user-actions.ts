@@ -26,7 +26,7 @@ export async function enterText(label: Name, text: string) {
 }
 
 export async function setSwitch(name: Name, value: boolean) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  await fireEvent(await screen.findByLabelText(name), 'valueChange', value);
 }
 
 export function findHeading(name: Name) {

@@ -9,7 +9,8 @@ import { CapsuleButton } from '@/ui/capsule-button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { TextField, VERBATIM_INPUT_PROPS } from '@/ui/text-field';
+import { TextField } from '@/ui/text-field';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input';
 import { SPACING } from '@/ui/tokens';
 
 const CREATE_TOKEN_URL = 'https://supabase.com/dashboard/account/tokens';

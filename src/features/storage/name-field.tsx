@@ -4,7 +4,8 @@ import { findNameProblem, suggestValidName } from '@/domain/storage-names';
 import type { Form } from '@/state/use-form';
 import { CapsuleButton } from '@/ui/capsule-button';
 import { Row } from '@/ui/layout';
-import { TextField, VERBATIM_INPUT_PROPS } from '@/ui/text-field';
+import { TextField } from '@/ui/text-field';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input';
 
 type NameFieldProps = { label: string; form: Form<{ name: string }>; autoFocus?: boolean };
 

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, type Href } from 'expo-router';
+import { useRoute, type Href } from 'expo-router';
 import { z } from 'zod';
 
 import type { Project } from '@/domain/project';
@@ -23,7 +23,8 @@ export function parseRouteParameters(parameters: object = {}): z.output<typeof r
 }
 
 export function useRouteParameters(): z.output<typeof routeParametersSchema> {
-  return parseRouteParameters(useLocalSearchParams());
+  // useLocalSearchParams decodes each already decoded parameter again, which would turn the key "%41" into "A".
+  return parseRouteParameters(useRoute().params);
 }
 
 export function getDirectoryHref({ project, bucket }: BucketScope, prefix: string): Href {

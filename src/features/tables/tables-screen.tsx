@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -10,7 +11,7 @@ import { joinMetadata } from '@/domain/format';
 import { PLATFORM_SCHEMAS } from '@/domain/platform-schemas';
 import type { Project } from '@/domain/project';
 import { matchesSearch } from '@/domain/search';
-import { isBaseTable, TABLE_KIND_LABELS, type TableSummary } from '@/domain/table';
+import { isBaseTable, TABLE_KIND_LABELS, type TableSummary, type TableName } from '@/domain/table';
 import { OfflineBanner } from '@/shell/offline-banner';
 import { ProjectGate } from '@/shell/project-gate';
 import { getDatabaseQueryKey, useExecuteSql, useScreenQuery } from '@/state/project-queries';
@@ -30,6 +31,7 @@ import { Tag } from '@/ui/tag';
 import { SPACING } from '@/ui/tokens';
 
 import { formatRowEstimate } from './format-estimate';
+import { getTableQueryOptions } from './table-queries';
 import { getTableHref } from './table-routes';
 
 const DEFAULT_SCHEMA = 'public';
@@ -43,6 +45,7 @@ export function TablesScreen(): ReactNode {
 }
 
 function TableList({ project }: { project: Project }): ReactNode {
+  const queryClient = useQueryClient();
   const executeSql = useExecuteSql(project.ref);
   // The picker keeps its choices while the chosen schema loads, or if it fails to.
   const [{ schema, knownSchemas }, setSelection] = useState({ schema: DEFAULT_SCHEMA, knownSchemas: [DEFAULT_SCHEMA] });
@@ -54,6 +57,12 @@ function TableList({ project }: { project: Project }): ReactNode {
   });
   const schemas = query.data?.schemas ?? knownSchemas;
   const tables = query.data?.tables.filter((table) => matchesSearch(searchText, table.name)) ?? [];
+
+  function showTable(tableName: TableName): void {
+    // The request travels while the next screen mounts.
+    void queryClient.prefetchQuery(getTableQueryOptions(executeSql, project.ref, tableName));
+    router.navigate(getTableHref(project.ref, tableName));
+  }
 
   const emptyState =
     query.data?.tables.length === 0 ? (
@@ -97,10 +106,7 @@ function TableList({ project }: { project: Project }): ReactNode {
         }
         renderItem={({ item: table, index }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === tables.length - 1} hasIcons>
-            <TableListRow
-              table={table}
-              onPress={() => router.navigate(getTableHref(project.ref, { schema, name: table.name }))}
-            />
+            <TableListRow table={table} onPress={() => showTable({ schema, name: table.name })} />
           </ListGroupItem>
         )}
       />

@@ -18,7 +18,8 @@ import { Header, navigateBack } from '@/ui/header';
 import { Notice } from '@/ui/notice';
 import { Screen, ScrollContent } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { TextField, VERBATIM_INPUT_PROPS } from '@/ui/text-field';
+import { TextField } from '@/ui/text-field';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input';
 
 import { PAID_PLAN_PAUSE_TEXT } from './project-section';
 

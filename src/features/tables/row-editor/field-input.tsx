@@ -8,7 +8,8 @@ import { isNumericColumn, type ColumnKind, type TableColumn } from '@/domain/tab
 import { useServices } from '@/services-context';
 import { CapsuleButton } from '@/ui/capsule-button';
 import { Icon } from '@/ui/icon';
-import { FieldFrame, TextField, VERBATIM_INPUT_PROPS } from '@/ui/text-field';
+import { FieldFrame, TextField } from '@/ui/text-field';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input';
 import { Toggle } from '@/ui/toggle';
 import { MAX_CONTENT_WIDTH, TOUCH_TARGET_SIZE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';

@@ -9,7 +9,8 @@ import type { TableColumn } from '@/domain/table';
 import { CapsuleButton } from '@/ui/capsule-button';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
-import { TextField, VERBATIM_INPUT_PROPS } from '@/ui/text-field';
+import { TextField } from '@/ui/text-field';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input';
 import { SPACING } from '@/ui/tokens';
 import { useAndroidBack } from '@/ui/use-android-back';
 
