@@ -3,6 +3,7 @@ import { createSqlExecutor } from '@/api/database-query';
 import { getDiskSizeGb } from '@/api/disk';
 import { createManagementClient } from '@/api/management-client';
 import { listMembers, listOrganizations } from '@/api/organizations';
+import { listExposedSchemas } from '@/api/postgrest';
 import { requestLifecycleOperation } from '@/api/project-lifecycle';
 import { listProjects } from '@/api/projects';
 import { getServiceHealth } from '@/api/service-health';
@@ -26,6 +27,7 @@ export async function callManagementApi(baseUrl: string): Promise<void> {
   await getDiskSizeGb(client, projectRef);
   await getTraffic(client, projectRef, Date.now());
   await getServiceHealth(client, projectRef);
+  await listExposedSchemas(client, projectRef);
   await listBuckets(client, projectRef);
   await createStorageKeyCache(client).getKey(projectRef);
   await createSqlExecutor(client, projectRef)({ query: 'select 1', readOnly: true });

@@ -58,6 +58,14 @@ const GATES: Gate[] = [
     lockedText: 'Manage your files',
   },
   {
+    name: 'the Security Audit',
+    allowedTiers: PAID_TIERS,
+    pressControls: () => pressButton('Security Audit'),
+    href: `${PROJECT_HREF}/audit`,
+    unlockedText: 'Run audit',
+    lockedText: 'See what strangers can reach',
+  },
+  {
     name: 'the Health Report',
     allowedTiers: PAID_TIERS,
     pressControls: () => pressButton('Health Report'),

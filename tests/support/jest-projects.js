@@ -54,6 +54,8 @@ function createPhoneProject(platform, directories) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(.pnpm|', '(.pnpm|lucide-react-native|@shopify/flash-list|@gorhom|p-limit|yocto-queue|'),
     ),
+    // Looking up a global in Jest's sandbox is slow, and React does it for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String', 'Symbol'],
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: {
       ...COMMON_OPTIONS.moduleNameMapper,

@@ -16,6 +16,9 @@ jest.mock('../../node_modules/@expo/ui/build/jetpack-compose/ExpoUIModule', () =
   ExpoUIModule: { getMaterialColors: () => ({}) },
 }));
 
+// The preset's mock would record each of the millions of calls that React makes.
+performance.now = Date.now;
+
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
 
 // Responses arrive over real sockets, outside any act() scope, as they do on a phone.
