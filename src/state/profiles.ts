@@ -36,12 +36,12 @@ export async function switchProfile(
   await stores.profiles.saveRecord({ ...profile, lastUsedAt }).catch(() => storage.reportProblem('writeFailed'));
 }
 
-/** Validates `token` by listing its projects, then saves and activates the profile. A failure saves nothing. */
+/** Validates `token` by listing its projects, then saves the profile. A failure saves nothing. */
 export async function addProfile(
   runtime: AppRuntime,
   { label, token }: { label: string; token: string },
-): Promise<void> {
-  const { services, stores, session } = runtime;
+): Promise<Profile> {
+  const { services, stores } = runtime;
   const id = services.createId();
   const projects = await validateToken(runtime, id, token);
   const now = new Date(services.clock.getTime()).toISOString();
@@ -55,7 +55,7 @@ export async function addProfile(
     await deleteProfile(runtime, profile);
     throw error;
   }
-  session.setState({ selectedProfileId: id, activeProjectRef: null });
+  return profile;
 }
 
 /** Validates `token` and stores it. It can belong to another account, so everything cached is replaced. */

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { DEMO_TOKENS } from '@dev/demo-accounts';
 import { queryDatabase } from '@tests/support/database';
+import { startLockChain } from '@tests/support/lock-chain';
 import { countRequests, platform, SQL_WRITES, STOREFRONT_REF, waitForRequests } from '@tests/support/platform';
-import { renderApp } from '@tests/support/render-app';
+import { openLink, renderApp } from '@tests/support/render-app';
 import { renderBroadcast, renderSqlEditor, runSql } from '@tests/support/sql-editor';
 import { BUCKETS_HREF, getDirectoryHref, UPLOADS } from '@tests/support/storage';
 import { openTableDetail } from '@tests/support/table-actions';
@@ -111,6 +113,48 @@ describe('an incident action', () => {
     expect(screen.queryByRole('alert')).toBeNull();
     await pressButtons('Profile: Client', 'Work');
     expect(await screen.findByText('Revoked “worker”')).toBeVisible();
+  });
+});
+
+test('a kill that times out in the background is reported', async () => {
+  const pid = await startLockChain(0);
+  const app = await renderApp({ href: PANEL_HREF });
+  await holdResponse(SQL_WRITES, () => pressButtons(`Kill pid ${pid}`, 'Kill query'));
+
+  await app.simulateBackground(120_000);
+
+  expect(await screen.findByText(/^Kill pid \d+ · storefront/)).toBeVisible();
+});
+
+describe('a token validation', () => {
+  const PROJECT_LIST = { pathPattern: '^/v1/projects$' };
+
+  test('that ends after an unlock adds its profile without switching to it', async () => {
+    const app = await renderApp();
+    await screen.findByText('storefront');
+    await pressButtons('Profile: Work', 'Add profile');
+    await enterText('Profile name', 'Client');
+    await enterText('Access token', DEMO_TOKENS.client);
+    await holdResponse(PROJECT_LIST, () => pressButton('Connect'));
+    await lockAndUnlock(app);
+
+    await releaseResponses();
+
+    await screen.findByText('Profile added');
+    expect(screen.getByRole('button', { name: 'Profile: Work' })).toBeVisible();
+  });
+
+  test('that rejects a replacement after an unlock is reported', async () => {
+    const app = await renderApp();
+    await screen.findByText('storefront');
+    await openLink('/replace-token');
+    await enterText('Access token', 'sbp_invalid');
+    await holdResponse(PROJECT_LIST, () => pressButton('Save token'));
+    await lockAndUnlock(app);
+
+    await releaseResponses();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^Token rejected.*Replace the token of Work/);
   });
 });
 

@@ -11,8 +11,10 @@ import { UnsavedEditGuard } from '@/shell/unsaved-edit-guard';
 import { useAccess } from '@/state/access';
 import { useAppRuntime } from '@/state/app-runtime';
 import { useInterruptedDraft } from '@/state/interrupted-edits';
-import { addProfile } from '@/state/profiles';
+import { addProfile, switchProfile } from '@/state/profiles';
 import { useForm, type Form } from '@/state/use-form';
+import { useIsMounted } from '@/state/use-is-mounted';
+import { useReportWrite } from '@/state/write-reports';
 import { BrandMark } from '@/ui/brand-mark';
 import { Button } from '@/ui/button';
 import { FailureMessage } from '@/ui/failure-message';
@@ -34,11 +36,25 @@ type Values = z.infer<typeof draftSchema>;
 
 function useProfileForm(restoredValues?: Values): Form<Values> {
   const runtime = useAppRuntime();
+  const reportWrite = useReportWrite();
+  const isMounted = useIsMounted();
+
+  async function submitProfile(values: Values): Promise<void> {
+    const profile = await reportWrite(`New profile ${values.label}`, addProfile(runtime, values), () => ({
+      tone: 'success',
+      title: 'Profile added',
+    }));
+    // A switch would close whatever the user has opened since leaving this form.
+    if (isMounted()) {
+      await switchProfile(runtime, profile);
+    }
+  }
+
   return useForm(
     {
       schema: formSchema,
       initialValues: { label: '', token: '' },
-      onSubmit: (profile) => addProfile(runtime, profile),
+      onSubmit: submitProfile,
     },
     restoredValues,
   );

@@ -8,6 +8,7 @@ import { useAppRuntime } from '@/state/app-runtime';
 import { useConnection } from '@/state/connection-context';
 import { replaceToken, useProfiles } from '@/state/profiles';
 import { useForm } from '@/state/use-form';
+import { useReportWrite } from '@/state/write-reports';
 import { Button } from '@/ui/button';
 import { FailureMessage } from '@/ui/failure-message';
 import { Header } from '@/ui/header';
@@ -30,11 +31,12 @@ export function ReplaceTokenScreen(): ReactNode {
 function ReplaceTokenForm({ profile }: { profile: Profile }): ReactNode {
   const runtime = useAppRuntime();
   const showToast = useShowToast();
+  const reportWrite = useReportWrite();
   const form = useForm({
     schema: formSchema,
     initialValues: { token: '' },
     async onSubmit({ token }) {
-      await replaceToken(runtime, profile, token);
+      await reportWrite(`Replace the token of ${profile.label}`, replaceToken(runtime, profile, token));
       showToast({ message: 'Token replaced' });
     },
   });

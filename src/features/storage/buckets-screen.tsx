@@ -23,7 +23,7 @@ import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
 
 import { BucketChangeConfirmation, BucketMenu, type BucketChange } from './bucket-sheets';
-import { getBucketsQueryKey, useBuckets, useStorageClient, useTrackWrite } from './storage-queries';
+import { getBucketsQueryKey, useBuckets, useStorageClient, useTrackScreenWrite } from './storage-queries';
 import { getDirectoryHref, getNewBucketHref } from './storage-routes';
 import { StorageRow, StorageRowsSkeleton } from './storage-row';
 import { StorageScreen } from './storage-screen';
@@ -41,7 +41,7 @@ export function BucketsScreen(): ReactNode {
 function BucketList({ project }: { project: Project }): ReactNode {
   const query = useBuckets(project.ref);
   const client = useStorageClient(project.ref);
-  const trackWrite = useTrackWrite(getBucketsQueryKey(project.ref));
+  const trackWrite = useTrackScreenWrite(project.ref, getBucketsQueryKey(project.ref));
   const browseAccess = useAccess('browseFiles', { project });
   const changeAccess = useAccess('changeFiles', { project });
   const [menuBucket, setMenuBucket] = useState<Bucket | null>(null);
@@ -49,11 +49,12 @@ function BucketList({ project }: { project: Project }): ReactNode {
   const mutation = useMutation({
     mutationFn({ bucket, change }: ChangeRequest) {
       if (change === 'delete') {
-        return trackWrite(deleteBucket(client, bucket.id), 'Bucket deleted');
+        return trackWrite(`Delete bucket ${bucket.name}`, deleteBucket(client, bucket.id), 'Bucket deleted');
       }
       const isPublic = change === 'makePublic';
-      const message = `Bucket is now ${isPublic ? 'public' : 'private'}`;
-      return trackWrite(setBucketVisibility(client, bucket.id, isPublic), message);
+      const visibility = isPublic ? 'public' : 'private';
+      const write = setBucketVisibility(client, bucket.id, isPublic);
+      return trackWrite(`Make ${bucket.name} ${visibility}`, write, `Bucket is now ${visibility}`);
     },
   });
   const isLocked = isLockedByTier(browseAccess);

@@ -18,7 +18,7 @@ import { NextPageControl } from './entry-list';
 import { DIRECTORY_ICON } from './entry-types';
 import { FormScreen } from './form-screen';
 import { NameField } from './name-field';
-import { getObjectsQueryKey, useDirectoryEntries, useStorageClient, useTrackWrite } from './storage-queries';
+import { getObjectsQueryKey, useDirectoryEntries, useStorageClient, useTrackScreenWrite } from './storage-queries';
 import { getMoveObjectHref, useRouteParameters, type BucketScope } from './storage-routes';
 import { StorageRow, StorageRowsSkeleton } from './storage-row';
 
@@ -32,7 +32,7 @@ function MoveObjectForm({ scope }: { scope: BucketScope }): ReactNode {
   const { project, bucket } = scope;
   const { objectKey } = useRouteParameters();
   const client = useStorageClient(project.ref);
-  const trackWrite = useTrackWrite(getObjectsQueryKey(scope));
+  const trackWrite = useTrackScreenWrite(scope.project.ref, getObjectsQueryKey(scope));
   const href = getMoveObjectHref(scope, objectKey);
   const sourcePrefix = getParentPrefix(objectKey);
   const form = useForm(
@@ -46,6 +46,7 @@ function MoveObjectForm({ scope }: { scope: BucketScope }): ReactNode {
       initialValues: { name: getBaseName(objectKey), prefix: sourcePrefix },
       onSubmit: ({ name, prefix }) =>
         trackWrite(
+          `Rename or move ${getBaseName(objectKey)}`,
           moveObject(client, { bucketId: bucket.id, key: objectKey }, prefix + name),
           prefix === sourcePrefix ? 'File renamed' : 'File moved',
         ),

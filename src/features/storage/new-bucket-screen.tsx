@@ -15,7 +15,7 @@ import { Toggle } from '@/ui/toggle';
 import { BucketChangeConfirmation } from './bucket-sheets';
 import { FormScreen } from './form-screen';
 import { NameField } from './name-field';
-import { getBucketsQueryKey, useStorageClient, useTrackWrite } from './storage-queries';
+import { getBucketsQueryKey, useStorageClient, useTrackScreenWrite } from './storage-queries';
 import { getNewBucketHref } from './storage-routes';
 
 const formSchema = z.object({ name: bucketNameSchema, isPublic: z.boolean() });
@@ -31,14 +31,14 @@ export function NewBucketScreen(): ReactNode {
 
 function NewBucketForm({ project }: { project: Project }): ReactNode {
   const client = useStorageClient(project.ref);
-  const trackWrite = useTrackWrite(getBucketsQueryKey(project.ref));
+  const trackWrite = useTrackScreenWrite(project.ref, getBucketsQueryKey(project.ref));
   const [isConfirmingPublic, setIsConfirmingPublic] = useState(false);
   const href = getNewBucketHref(project);
   const form = useForm(
     {
       schema: formSchema,
       initialValues: { name: '', isPublic: false },
-      onSubmit: (bucket) => trackWrite(createBucket(client, bucket), 'Bucket created'),
+      onSubmit: (bucket) => trackWrite(`Create bucket ${bucket.name}`, createBucket(client, bucket), 'Bucket created'),
     },
     useInterruptedDraft(href, draftSchema),
   );

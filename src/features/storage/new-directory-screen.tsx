@@ -10,7 +10,7 @@ import { useForm } from '@/state/use-form';
 import { BucketGate } from './bucket-gate';
 import { FormScreen } from './form-screen';
 import { NameField } from './name-field';
-import { getObjectsQueryKey, useStorageClient, useTrackWrite } from './storage-queries';
+import { getObjectsQueryKey, useStorageClient, useTrackScreenWrite } from './storage-queries';
 import { getNewDirectoryHref, useRouteParameters, type BucketScope } from './storage-routes';
 
 const formSchema = z.object({ name: objectNameSchema });
@@ -24,14 +24,18 @@ function NewDirectoryForm({ scope }: { scope: BucketScope }): ReactNode {
   const { project, bucket } = scope;
   const { prefix } = useRouteParameters();
   const client = useStorageClient(project.ref);
-  const trackWrite = useTrackWrite(getObjectsQueryKey(scope));
+  const trackWrite = useTrackScreenWrite(scope.project.ref, getObjectsQueryKey(scope));
   const href = getNewDirectoryHref(scope, prefix);
   const form = useForm(
     {
       schema: formSchema,
       initialValues: { name: '' },
       onSubmit: ({ name }) =>
-        trackWrite(createDirectory(client, { bucketId: bucket.id, prefix: `${prefix}${name}/` }), 'Folder created'),
+        trackWrite(
+          `Create folder ${name}`,
+          createDirectory(client, { bucketId: bucket.id, prefix: `${prefix}${name}/` }),
+          'Folder created',
+        ),
     },
     useInterruptedDraft(href, draftSchema),
   );

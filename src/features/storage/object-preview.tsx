@@ -61,12 +61,9 @@ function ImagePreview(props: PreviewProps): ReactNode {
   const [hasFailed, setHasFailed] = useState(false);
   const query = useScreenQuery({
     ...getPreviewQueryOptions(props),
-    async queryFn() {
+    queryFn() {
       const location = { bucketId: scope.bucket.id, key: object.key };
-      const url = await createSignedUrl(client, location, { lifetimeSeconds: IMAGE_URL_LIFETIME_SECONDS });
-      // The image view sends its own request as soon as it has the URL.
-      await client.waitForClearance();
-      return url;
+      return createSignedUrl(client, location, { lifetimeSeconds: IMAGE_URL_LIFETIME_SECONDS });
     },
   });
 

@@ -15,9 +15,10 @@ import { getFailure, type Failure } from '@/domain/failure';
 import { isPlaceholderKey, type Bucket, type StorageEntry } from '@/domain/storage';
 import { useServices } from '@/services-context';
 import { useConnection } from '@/state/connection-context';
-import { useScreenQuery } from '@/state/project-queries';
+import { invalidateAfterWrite, useScreenQuery } from '@/state/project-queries';
 import { updateProjectSummary } from '@/state/project-summary';
 import { useProjects } from '@/state/projects';
+import { useReportWrite } from '@/state/write-reports';
 import { useShowToast } from '@/ui/toast';
 
 import type { BucketScope } from './storage-routes';
@@ -48,10 +49,20 @@ export function useTrackWrite(queryKey: QueryKey): (write: Promise<void>, succes
   const { haptics } = useServices();
   const showToast = useShowToast();
   return async (write, successMessage) => {
-    await write.finally(() => void queryClient.invalidateQueries({ queryKey }));
+    await write.finally(() => void invalidateAfterWrite(queryClient, queryKey));
     haptics.playFeedback('success');
     showToast({ message: successMessage });
   };
+}
+
+/** `useTrackWrite` for a write outside the task queue. If it fails after its screen closed, Projects names `subject`. */
+export function useTrackScreenWrite(
+  projectRef: string,
+  queryKey: QueryKey,
+): (subject: string, write: Promise<void>, successMessage: string) => Promise<void> {
+  const trackWrite = useTrackWrite(queryKey);
+  const reportWrite = useReportWrite(projectRef);
+  return (subject, write, successMessage) => reportWrite(subject, trackWrite(write, successMessage));
 }
 
 /** Refreshes the project list if `error` can mean a paused project, so that `ProjectGate` shows that state. */

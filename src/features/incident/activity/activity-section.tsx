@@ -11,6 +11,7 @@ import type { Project } from '@/domain/project';
 import { useServices } from '@/services-context';
 import { useAccess } from '@/state/access';
 import { useExecuteSql } from '@/state/project-queries';
+import { useReportWrite } from '@/state/write-reports';
 import { CapsuleButton } from '@/ui/capsule-button';
 import { FailureMessage } from '@/ui/failure-message';
 import { SectionFootnote, SectionHeading } from '@/ui/list-group';
@@ -47,11 +48,15 @@ export function ActivitySection({
   const { haptics } = useServices();
   const showToast = useShowToast();
   const executeSql = useExecuteSql(project.ref);
+  const reportWrite = useReportWrite(project.ref);
   const disabledReason = getDisabledReason(useAccess('killQuery', { project }));
   // The row is a copy from the moment of the tap, so a refresh cannot change what the user confirms.
   const [sheet, setSheet] = useState<{ kind: 'details' | 'kill'; row: ActivityRow } | null>(null);
   const kill = useMutation({
-    mutationFn: (backend: Backend) => killBackend(executeSql, backend),
+    mutationFn: (backend: Backend) =>
+      reportWrite(`Kill pid ${backend.pid}`, killBackend(executeSql, backend), (outcome) =>
+        outcome === 'killed' ? undefined : { tone: 'warning', ...OUTCOME_TEXTS[outcome] },
+      ),
     onSuccess(outcome, { pid }) {
       if (outcome === 'killed') {
         haptics.playFeedback('success');
