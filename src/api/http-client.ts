@@ -36,7 +36,7 @@ export type HttpClientOptions = {
   baseUrl: string;
   clock: Clock;
   /** Called before every attempt. It delays a request by not resolving, and refuses one by rejecting. */
-  getHeaders: () => Promise<Record<string, string>>;
+  getHeaders: (request: HttpRequest<unknown>) => Promise<Record<string, string>>;
   /** Recognizes the errors that are specific to one API. Null leaves the response to `classifyHttpError`. */
   classifyApiError: (response: HttpErrorResponse) => Failure | null;
 };
@@ -58,7 +58,7 @@ export function createHttpClient({ baseUrl, clock, getHeaders, classifyApiError 
   const retryTimesByEndpoint = new Map<string, number>();
 
   async function fetchResponse(request: HttpRequest<unknown>): Promise<AxiosResponse<unknown>> {
-    const headers = await getHeaders();
+    const headers = await getHeaders(request);
     if (request.signal?.aborted) {
       throw new AppError({ kind: 'cancelled' });
     }

@@ -8,13 +8,17 @@ import { parseSqlError } from './parse-sql-error';
 // too_many_connections and cannot_connect_now
 const CONNECTION_REFUSED_SQL_STATES = ['53300', '57P03'];
 
-type ManagementClientOptions = { baseUrl: string; clock: Clock; getToken: () => Promise<string> };
+type ManagementClientOptions = {
+  baseUrl: string;
+  clock: Clock;
+  getToken: (request: { isRead: boolean }) => Promise<string>;
+};
 
 export function createManagementClient({ baseUrl, clock, getToken }: ManagementClientOptions): HttpClient {
   return createHttpClient({
     baseUrl,
     clock,
-    getHeaders: async () => ({ Authorization: `Bearer ${await getToken()}` }),
+    getHeaders: async (request) => ({ Authorization: `Bearer ${await getToken(request)}` }),
     classifyApiError: classifySqlError,
   });
 }

@@ -80,6 +80,8 @@ function describeCause(failure: Failure, nowMs: number): FailureText {
       return { title: 'Connection lost', detail: 'No complete answer arrived from Supabase.' };
     case 'offline':
       return { title: 'Offline', detail: 'Connect to the internet to continue.' };
+    case 'appLocked':
+      return { title: 'Not sent', detail: 'Rowhelm locked before it could send this.' };
     case 'cancelled':
       return { title: 'Cancelled', detail: 'The request was stopped.' };
     case 'projectPaused':

@@ -42,6 +42,7 @@ export type Failure =
   | { kind: 'timeout' }
   | { kind: 'connectionLost' }
   | { kind: 'offline' }
+  | { kind: 'appLocked' }
   | { kind: 'cancelled' }
   | { kind: 'projectPaused' }
   | { kind: 'deviceStorage' }

@@ -34,7 +34,11 @@ export type ProfileConnections = {
 };
 
 /** Every request awaits this first: none starts while the app is locked, and none is queued while offline. */
-export async function waitForRequestClearance(session: SessionStore): Promise<void> {
+export async function waitForRequestClearance(session: SessionStore, { isRead } = { isRead: true }): Promise<void> {
+  // The unlock can come hours after the user confirmed a write, so only a read waits for it.
+  if (!isRead && session.getState().isLocked) {
+    throw new AppError({ kind: 'appLocked' });
+  }
   await waitForSession(session, ({ isLocked }) => !isLocked);
   if (!session.getState().isOnline) {
     throw new AppError({ kind: 'offline' });
@@ -48,8 +52,8 @@ export function createProfileConnections(
 ): ProfileConnections {
   const connections = new Map<string, ProfileConnection>();
 
-  async function getToken(profileId: string): Promise<string> {
-    await waitForRequestClearance(session);
+  async function getToken(profileId: string, request: { isRead: boolean }): Promise<string> {
+    await waitForRequestClearance(session, request);
     const profile = stores.profiles.getState().records.find(({ id }) => id === profileId);
     const token = profile === undefined ? null : await services.tokenStore.getToken(profile.tokenRef);
     if (token === null) {
@@ -62,7 +66,7 @@ export function createProfileConnections(
     const client = createManagementClient({
       baseUrl: services.platformUrls.managementApiUrl,
       clock: services.clock,
-      getToken: () => getToken(profileId),
+      getToken: (request) => getToken(profileId, request),
     });
     // The HTTP client owns retries. The default networkMode would hold an offline mutation and send it on reconnect.
     const queryClient = new QueryClient({
@@ -81,7 +85,7 @@ export function createProfileConnections(
           projectRef,
           services,
           keyCache,
-          waitForClearance: () => waitForRequestClearance(session),
+          waitForClearance: (request) => waitForRequestClearance(session, request),
         });
       storageClients.set(projectRef, storageClient);
       return storageClient;

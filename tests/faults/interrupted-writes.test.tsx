@@ -6,7 +6,7 @@ import { startLockChain } from '@tests/support/lock-chain';
 import { countRequests, platform, SQL_WRITES, STOREFRONT_REF, waitForRequests } from '@tests/support/platform';
 import { openLink, renderApp } from '@tests/support/render-app';
 import { renderBroadcast, renderSqlEditor, runSql } from '@tests/support/sql-editor';
-import { BUCKETS_HREF, getDirectoryHref, UPLOADS } from '@tests/support/storage';
+import { BUCKETS_HREF, getDirectoryHref, KEY_REQUESTS, UPLOADS } from '@tests/support/storage';
 import { openTableDetail } from '@tests/support/table-actions';
 import {
   enterText,
@@ -233,6 +233,19 @@ describe('in Storage', () => {
 
     await screen.findByText('Bucket created');
     expect(screen.queryByText('Unsaved edit')).toBeNull();
+  });
+
+  test('a write that the lock holds back is not sent after the unlock', async () => {
+    const app = await renderApp({ href: BUCKETS_HREF });
+    await holdResponse(KEY_REQUESTS, () => pressButtons('Options for backups', 'Delete bucket', 'Delete bucket'));
+    await app.setDeviceState({ authenticationResult: 'wait' });
+    await resumeAfterOneHour(app);
+    await releaseResponses();
+
+    await app.setDeviceState({ authenticationResult: 'success' });
+
+    await screen.findByText(/^Delete bucket backups.*Rowhelm locked/s);
+    expect(await countRequests({ method: 'DELETE' })).toBe(0);
   });
 
   test('a notice leads to an upload that failed in the background', async () => {

@@ -11,7 +11,7 @@ export type StorageClient = HttpClient & {
   clock: Clock;
   fileTransfers: FileTransfers;
   /** `sendRequest` awaits it. So must every request to a signed URL. */
-  waitForClearance: () => Promise<void>;
+  waitForClearance: (request?: { isRead: boolean }) => Promise<void>;
 };
 
 type StorageClientOptions = Pick<StorageClient, 'waitForClearance'> & {
@@ -29,9 +29,9 @@ export function createStorageClient({
   const { clock, fileTransfers, userAgent } = services;
   const baseUrl = services.platformUrls.getStorageApiUrl(projectRef);
 
-  async function getHeaders(): Promise<Record<string, string>> {
+  async function getHeaders(request: HttpRequest<unknown>): Promise<Record<string, string>> {
     const key = await keyCache.getKey(projectRef);
-    await waitForClearance();
+    await waitForClearance(request);
     return {
       apikey: key.value,
       ...(key.isLegacy && { Authorization: `Bearer ${key.value}` }),
