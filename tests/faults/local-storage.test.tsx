@@ -150,6 +150,15 @@ test('corrupt settings leave the lock on', async () => {
   expect(await findHeading('Rowhelm is locked')).toBeVisible();
 });
 
+test('Playbooks says that one of its records is damaged', async () => {
+  await launchOffline({ 'playbooks/playbook-1': '{"ver' });
+
+  await selectTab('Playbooks');
+
+  await screen.findByText('Server version');
+  expect(screen.getByText('Some saved data was damaged')).toBeVisible();
+});
+
 test('an intact playbook loads beside a corrupt one', async () => {
   await launchOffline({ 'playbooks/playbook-1': '{"ver' });
   await selectTab('Playbooks');

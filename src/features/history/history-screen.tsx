@@ -9,6 +9,7 @@ import { getFailure } from '@/domain/failure';
 import { formatCount } from '@/domain/format';
 import { MAX_HISTORY_RUN_COUNT } from '@/domain/query-run';
 import { OfflineBanner } from '@/shell/offline-banner';
+import { StorageProblemNotices } from '@/shell/storage-problem-notices';
 import { useAppRuntime } from '@/state/app-runtime';
 import { useConnection } from '@/state/connection-context';
 import { useRunState } from '@/state/sql/run-store';
@@ -80,6 +81,7 @@ export function HistoryScreen(): ReactNode {
           <>
             {hasRuns && <SearchField label="Search history" value={searchText} onChangeText={setSearchText} />}
             <OfflineBanner detail="You can open past SQL but not run it." />
+            <StorageProblemNotices />
             {deletion.error && <FailureMessage failure={getFailure(deletion.error)} />}
             <QueryView query={history} skeleton={<ListSkeleton />}>
               {() => entries.length === 0 && <NoRuns isSearching={hasRuns} />}

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { isLockedByTier } from '@/domain/access';
 import { matchesSearch } from '@/domain/search';
 import { OfflineBanner } from '@/shell/offline-banner';
+import { StorageProblemNotices } from '@/shell/storage-problem-notices';
 import { openPaywall, runIfAllowed, useAccess } from '@/state/access';
 import { useAppRuntime } from '@/state/app-runtime';
 import { openInEditor } from '@/state/open-in-editor';
@@ -67,6 +68,7 @@ export function PlaybooksScreen(): ReactNode {
               subtitle={hasPlaybooks && !isLocked ? 'Tap to load · Hold to edit · Swipe to delete' : undefined}
             />
             <OfflineBanner detail="You can open playbooks but not run them." />
+            <StorageProblemNotices />
             {isLocked && (
               <Notice
                 tone="accent"
