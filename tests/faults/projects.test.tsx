@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { DEMO_TOKENS } from '@dev/demo-accounts';
-import { SQL_READS } from '@tests/support/platform';
+import { platform, SQL_READS } from '@tests/support/platform';
 import { renderApp } from '@tests/support/render-app';
 import { enterText, pressButton, pullToRefresh, selectTab, waitForRemoval } from '@tests/support/user-actions';
 
@@ -83,6 +83,8 @@ describeWriteFaults([
     async prepareScreen() {
       const app = await openProjects();
       await pressButton('trail-log');
+      // After an executed request, the refreshed status would replace the failure before the test reads it.
+      await platform.addFault({ ...PROJECT_LIST, effect: 'hangBeforeExecution' });
       return app;
     },
     async sendRequest() {
