@@ -4,6 +4,8 @@ import { createDemoProjects, type FakeProject } from './account-data';
 import type { Fault, NetworkModel, RecordedRequest } from './control-protocol';
 import type { ProjectDatabases } from './postgres/project-databases';
 
+type PlatformEvents = { faultsCleared: [{ discardsHangingRequests: boolean }] };
+
 /** The mutable state of one fake platform. A resource keeps its own state and registers a reset handler. */
 export type PlatformState = {
   databases: ProjectDatabases;
@@ -13,12 +15,12 @@ export type PlatformState = {
   faults: Fault[];
   requests: RecordedRequest[];
   networkModel: NetworkModel | null;
-  events: EventEmitter<{ faultsCleared: [] }>;
+  events: EventEmitter<PlatformEvents>;
   resetHandlers: (() => void | Promise<void>)[];
 };
 
 export function createPlatformState(databases: ProjectDatabases, transitionDurationMs: number): PlatformState {
-  const events = new EventEmitter<{ faultsCleared: [] }>().setMaxListeners(0);
+  const events = new EventEmitter<PlatformEvents>().setMaxListeners(0);
   return {
     databases,
     transitionDurationMs,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Failure } from '@/domain/failure';
+import { integerTextSchema } from '@/domain/parse-response';
 
 const DEFAULT_RETRY_DELAY_SECONDS = 60;
 const DATABASE_TIMEOUT_STATUS = 544;
@@ -18,8 +19,6 @@ const errorBodySchema = z
       .catch(undefined),
   })
   .catch({});
-
-const delaySecondsSchema = z.string().regex(/^\d+$/).transform(Number);
 
 export function getErrorMessage(response: HttpErrorResponse): string | undefined {
   return errorBodySchema.parse(response.data).message;
@@ -50,8 +49,8 @@ export function classifyHttpError(response: HttpErrorResponse, nowMs: number): F
 
 function parseRetryDelaySeconds(headers: HttpErrorResponse['headers']): number {
   return (
-    delaySecondsSchema.safeParse(headers['retry-after']).data ??
-    delaySecondsSchema.safeParse(headers['x-ratelimit-reset']).data ??
+    integerTextSchema.safeParse(headers['retry-after']).data ??
+    integerTextSchema.safeParse(headers['x-ratelimit-reset']).data ??
     DEFAULT_RETRY_DELAY_SECONDS
   );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { AppError } from '@/domain/failure';
+import { integerTextSchema } from '@/domain/parse-response';
 import { HOUR_MS, summarizeTraffic, TRAFFIC_HOUR_COUNT, type Traffic } from '@/domain/traffic';
 
 import { encodePath, type HttpClient } from './http-client';
@@ -20,7 +21,7 @@ order by hour_start
 limit ${TRAFFIC_HOUR_COUNT + 1}`;
 
 // ClickHouse can serialize 64-bit integers as strings.
-const integerSchema = z.union([z.int(), z.string().regex(/^\d+$/).transform(Number)]);
+const integerSchema = z.union([z.int(), integerTextSchema]);
 
 const logsSchema = z.object({
   result: z

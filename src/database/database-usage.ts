@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ExecuteSql } from '@/domain/execute-sql';
+import { integerTextSchema } from '@/domain/parse-response';
 
 import { querySingleRow } from './query-rows';
 
@@ -16,7 +17,7 @@ select
   (select count(*) from pg_catalog.pg_tables where schemaname = 'public')::int as "publicTableCount"`;
 
 const databaseUsageSchema = z.object({
-  sizeBytes: z.string().regex(/^\d+$/).transform(Number),
+  sizeBytes: integerTextSchema,
   connectionCount: z.int(),
   connectionLimit: z.int(),
   publicTableCount: z.int(),

@@ -30,6 +30,8 @@ afterEach(async () => {
   await act(() => currentEnvironment?.device.setState({ isOnline: false }));
   await cleanup();
   currentEnvironment?.clock.stopTimers();
+  // The socket of a hanging request would keep the worker alive.
+  await platform.clearFaults({ discardsHangingRequests: true });
 });
 
 /** Renders the real `Root` with fake services, against this worker's fake platform. */

@@ -6,7 +6,7 @@ import type { PlatformState } from '../platform-state';
 import { interceptResponseEnd } from './intercept-response';
 
 export function createFaultInjection(state: PlatformState): RequestHandler {
-  state.resetHandlers.push(() => void state.events.removeAllListeners('faultsCleared'));
+  state.resetHandlers.push(() => void state.events.emit('faultsCleared', { discardsHangingRequests: true }));
 
   return (request, response, next) => {
     const fault = state.faults.find((candidate) => candidate.requestCount !== 0 && matchesFilter(request, candidate));
@@ -53,12 +53,11 @@ function applyFault(state: PlatformState, fault: Fault, response: Response, next
       setTimeout(next, fault.delayMs);
       return;
     case 'hangBeforeExecution':
-      // A request whose client has given up is never executed.
-      state.events.once('faultsCleared', () => response.destroyed || next());
+      suspendResponse(state, response, next);
       return;
     case 'hangAfterExecution':
       interceptResponseEnd(response, (_, sendResponse) =>
-        state.faults.includes(fault) ? state.events.once('faultsCleared', sendResponse) : sendResponse(),
+        state.faults.includes(fault) ? suspendResponse(state, response, sendResponse) : sendResponse(),
       );
       next();
       return;
@@ -72,6 +71,17 @@ function applyFault(state: PlatformState, fault: Fault, response: Response, next
     default:
       response.status(effect.status).json(effect.body);
   }
+}
+
+/** Calls `resumeResponse` when the faults are cleared, unless the request is discarded or its client has given up. */
+function suspendResponse(state: PlatformState, response: Response, resumeResponse: () => void): void {
+  state.events.once('faultsCleared', ({ discardsHangingRequests }) => {
+    if (discardsHangingRequests || response.destroyed) {
+      response.destroy();
+    } else {
+      resumeResponse();
+    }
+  });
 }
 
 // Chromium resends a POST whose reused socket closes before the response headers, so this closes inside the body.

@@ -18,10 +18,8 @@ export function createControlRoutes(state: PlatformState): Router {
     })
     .post('/control/faults/clear', (request, response) => {
       state.faults = [];
-      if (z.object({ discardsHangingRequests: z.boolean().optional() }).parse(request.body).discardsHangingRequests) {
-        state.events.removeAllListeners('faultsCleared');
-      }
-      state.events.emit('faultsCleared');
+      const options = z.object({ discardsHangingRequests: z.boolean().default(false) }).parse(request.body);
+      state.events.emit('faultsCleared', options);
       response.end();
     })
     .post('/control/requests/list', (_request, response) => {

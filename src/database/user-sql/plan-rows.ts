@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseResponse } from '@/domain/parse-response';
+import { integerTextSchema, parseResponse } from '@/domain/parse-response';
 import type { Statement } from '@/sql/analyze-sql';
 import { parseRecord } from '@/sql/parse-record';
 import { quoteWithDollars } from '@/sql/quote';
@@ -19,7 +19,7 @@ const responseSchema = z.tuple([
   z.object({
     column_names: z.array(z.string()),
     records: z.array(z.string()),
-    read_count: z.string().regex(/^\d+$/).transform(Number),
+    read_count: integerTextSchema,
   }),
 ]);
 

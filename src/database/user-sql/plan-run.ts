@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseResponse } from '@/domain/parse-response';
+import { integerTextSchema, parseResponse } from '@/domain/parse-response';
 import type { Statement } from '@/sql/analyze-sql';
 import { quoteWithDollars } from '@/sql/quote';
 import { isTransactionOpenAfter } from '@/sql/transactions';
@@ -13,7 +13,7 @@ const NO_ROWS_COLUMN = 'rowhelm_no_rows';
 // Keeps a request with the longest accepted text below the platform's size limit.
 const MAX_PARSE_CHECK_LENGTH = 100_000;
 
-const affectedCountSchema = z.tuple([z.object({ affected_count: z.string().regex(/^\d+$/).transform(Number) })]);
+const affectedCountSchema = z.tuple([z.object({ affected_count: integerTextSchema })]);
 const plainRowsSchema = z.array(z.record(z.string(), z.unknown()));
 
 /** Plans one request that runs `statements` and reports the last one, or the last before a closing COMMIT. */
@@ -99,6 +99,11 @@ end
   };
 }
 
+/** The endpoint returns text and safe integers exactly, but parses floats, JSON and arrays into JavaScript numbers. */
+function canBeRounded(value: unknown): boolean {
+  return typeof value === 'number' ? !Number.isSafeInteger(value) : typeof value === 'object' && value !== null;
+}
+
 // The endpoint answers with the last non-empty result, so a marker row displaces the rows of earlier statements.
 function planUtility(statement: Statement, hasEarlierRows: boolean): RequestPlan {
   return {
@@ -119,6 +124,7 @@ function planUtility(statement: Statement, hasEarlierRows: boolean): RequestPlan
         totalRowCount: rows.length,
         cap: rows.length > 1 ? 'rowCount' : null,
         isWrite: false,
+        canBeRounded: Object.values(row).some(canBeRounded),
       };
     },
   };

@@ -9,6 +9,8 @@ export type RowsResult = {
   cap: 'rowCount' | 'byteCount' | 'addedLimit' | null;
   /** True if the rows come from the RETURNING clause of a write. */
   isWrite: boolean;
+  /** True if a value of a statement that cannot run in a cursor has passed through a JavaScript number. */
+  canBeRounded?: boolean;
 };
 
 /** What one statement of a dry run did before the rollback. */

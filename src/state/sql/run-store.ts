@@ -1,4 +1,4 @@
-import { useStore } from 'zustand';
+import { useSyncExternalStore } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Execution } from '@/database/user-sql/execute-statements';
@@ -41,8 +41,14 @@ export function getRunStore(connection: ProfileConnection): RunStore {
   return store;
 }
 
+/** `selector` must return the same value for the same state. */
 export function useRunState<Selection>(selector: (state: RunState) => Selection): Selection {
-  return useStore(getRunStore(useConnection()), selector);
+  const store = getRunStore(useConnection());
+  // Rendering in a later task lets a broadcast send its next request first.
+  return useSyncExternalStore(
+    (listener) => store.subscribe(() => setTimeout(listener, 0)),
+    () => selector(store.getState()),
+  );
 }
 
 export function useIsRunning(): boolean {

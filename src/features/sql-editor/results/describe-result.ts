@@ -19,15 +19,17 @@ export function describeResult(result: SqlResult): string {
   }
 }
 
-/** Returns why `result` does not hold every row, or null if it does. */
-export function describeCap({ cap, rows, totalRowCount }: RowsResult): string | null {
+/** Returns why `result` does not hold every row exactly, or null if it does. */
+export function describeCap({ cap, rows, totalRowCount, canBeRounded }: RowsResult): string | null {
   const shownText =
     totalRowCount === null
       ? formatCount(rows.length, 'row')
       : `${formatNumber(rows.length)} of ${formatCount(totalRowCount, 'row')}`;
   switch (cap) {
     case null:
-      return null;
+      return canBeRounded
+        ? 'Supabase can round numbers in this statement’s output. Use SELECT for exact values.'
+        : null;
     case 'addedLimit':
       return `Free adds LIMIT ${rows.length}. There may be more rows.`;
     case 'rowCount':
