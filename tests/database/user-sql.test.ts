@@ -39,6 +39,16 @@ beforeEach(() => queryDatabase(SANDBOX_REF, 'delete from logs; insert into logs 
 
 describe('rows', () => {
   test.each([
+    ['numeric', false],
+    ['jsonb', true],
+  ])('the %s output of CALL is marked as possibly rounded: %s', async (typeName, expected) => {
+    const sql = `create procedure echo_${typeName}(inout value ${typeName}) language sql as 'select value';
+      call echo_${typeName}('9007199254740993')`;
+
+    expect(await getResult(sql)).toMatchObject({ canBeRounded: expected });
+  });
+
+  test.each([
     ['select 1 as id, 2 as id, 3 as "1"', ['id', 'id', '1'], [['1', '2', '3']]],
     ['select id, name from users where false', ['id', 'name'], []],
     ["select null as a, '' as b, 'NULL' as c -- note", ['a', 'b', 'c'], [[null, '', 'NULL']]],
