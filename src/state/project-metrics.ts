@@ -14,12 +14,12 @@ import { getDatabaseQueryKey, useExecuteSql, useScreenQuery } from './project-qu
 
 const METRIC_STALE_TIME_MS = 15 * 60_000;
 
-export function useDatabaseUsage(project: Project): UseQueryResult<DatabaseUsage> {
+export function useDatabaseUsage(project: Project, { isEnabled = true } = {}): UseQueryResult<DatabaseUsage> {
   const executeSql = useExecuteSql(project.ref);
   return useScreenQuery({
     queryKey: getDatabaseQueryKey(project.ref, 'usage'),
     queryFn: () => getDatabaseUsage(executeSql),
-    enabled: project.status !== 'PAUSED',
+    enabled: isEnabled,
   });
 }
 

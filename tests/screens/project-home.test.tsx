@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { getProjectRef } from '@dev/demo-accounts';
-import { STOREFRONT_REF } from '@tests/support/platform';
+import { countRequests, platform, SQL_READS, STOREFRONT_REF } from '@tests/support/platform';
 import { renderApp } from '@tests/support/render-app';
-import { findHeading, pressButtons } from '@tests/support/user-actions';
+import { findHeading, pressButtons, pullToRefresh } from '@tests/support/user-actions';
 
 test('shows requests and errors of the last 24 hours', async () => {
   await renderApp({ href: `/project/${STOREFRONT_REF}` });
@@ -36,6 +36,32 @@ test('a paused project disables every tool but the Incident Panel', async () => 
     'Security Audit',
     'Health Report',
   ]);
+});
+
+describe('a restarting project', () => {
+  async function openRestartingProject() {
+    await renderApp();
+    await platform.updateProject(STOREFRONT_REF, { status: 'RESTARTING' });
+    await screen.findByRole('button', { name: 'storefront' });
+    await pullToRefresh();
+    await screen.findByText('Restarting');
+    await pressButtons('storefront');
+    await screen.findByText('191,270');
+  }
+
+  test('is sent no SQL', async () => {
+    await openRestartingProject();
+
+    expect(await countRequests(SQL_READS)).toBe(0);
+  });
+
+  test('shows its usage when it is healthy again', async () => {
+    await openRestartingProject();
+
+    await platform.updateProject(STOREFRONT_REF, { status: 'ACTIVE_HEALTHY' });
+
+    expect(await screen.findByRole('progressbar', { name: 'Connections' })).toBeVisible();
+  });
 });
 
 test('the Production label survives a restart', async () => {

@@ -26,12 +26,14 @@ export function ProjectHomeScreen(): ReactNode {
 }
 
 function ProjectHome({ project }: { project: Project }): ReactNode {
+  const hasTraffic = project.status !== 'PAUSED';
+  // A query to a database that is starting would wait for the connection timeout.
+  const hasUsage = project.status !== 'PAUSED' && project.status !== 'COMING_UP';
   const projects = useProjects();
   const traffic = useTraffic(project);
-  const usage = useDatabaseUsage(project);
+  const usage = useDatabaseUsage(project, { isEnabled: hasUsage });
   const sizeAllowanceBytes = useSizeAllowanceBytes(project);
-  const isPaused = project.status === 'PAUSED';
-  const metricQueries = isPaused ? [] : [usage, traffic];
+  const metricQueries = [...(hasUsage ? [usage] : []), ...(hasTraffic ? [traffic] : [])];
 
   const subtitle = joinMetadata(project.region, project.postgresVersion && `Postgres ${project.postgresVersion}`);
   return (
@@ -40,25 +42,27 @@ function ProjectHome({ project }: { project: Project }): ReactNode {
         <OfflineBanner />
         <ProjectStatusCard project={project} />
         <QueryFailures queries={metricQueries} />
-        {!isPaused && (
+        {hasTraffic && (
           <Column gap="sm">
             <TrafficCard project={project} traffic={traffic.data} isLoading={traffic.isPending} />
-            <Row gap="sm">
-              <UsageCard
-                label="Database size"
-                value={usage.data?.sizeBytes}
-                limit={sizeAllowanceBytes}
-                formatValue={formatBytes}
-                isLoading={usage.isPending}
-              />
-              <UsageCard
-                label="Connections"
-                value={usage.data?.connectionCount}
-                limit={usage.data?.connectionLimit}
-                formatValue={formatNumber}
-                isLoading={usage.isPending}
-              />
-            </Row>
+            {hasUsage && (
+              <Row gap="sm">
+                <UsageCard
+                  label="Database size"
+                  value={usage.data?.sizeBytes}
+                  limit={sizeAllowanceBytes}
+                  formatValue={formatBytes}
+                  isLoading={usage.isPending}
+                />
+                <UsageCard
+                  label="Connections"
+                  value={usage.data?.connectionCount}
+                  limit={usage.data?.connectionLimit}
+                  formatValue={formatNumber}
+                  isLoading={usage.isPending}
+                />
+              </Row>
+            )}
           </Column>
         )}
         <ToolList project={project} tableCount={usage.data?.publicTableCount} />
