@@ -1,7 +1,7 @@
 import { quoteWithDollars } from '@/sql/quote';
 
 import { RELATION_PROPERTIES } from './relation-sql';
-import { ANON_CLAIMS_LITERAL, COLLECT_VERDICTS } from './verdict-sql';
+import { ANON_CLAIMS_LITERAL, COLLECT_DECISIONS } from './decision-sql';
 
 const STATEMENT_TIMEOUT_MS = 25_000;
 
@@ -33,11 +33,11 @@ where cmd <> 'SELECT' or (schemaname, tablename) in (
 const CLAUSES = `
 select
   expression,
-  bool_or(not is_anon and verdict = 'always') as is_always_true,
-  bool_or(is_anon and verdict <> 'never') as can_pass_for_anon,
+  bool_or(not is_anon and decision = 'always') as is_always_true,
+  bool_or(is_anon and decision <> 'never') as can_pass_for_anon,
   jsonb_build_object('sql', expression)
-    || jsonb_object_agg(case when is_anon then 'forAnon' else 'asWritten' end, verdict) as definition
-from jsonb_to_recordset(to_jsonb(verdicts)) as entry (expression text, is_anon boolean, verdict text)
+    || jsonb_object_agg(case when is_anon then 'forAnon' else 'asWritten' end, decision) as definition
+from jsonb_to_recordset(to_jsonb(decisions)) as entry (expression text, is_anon boolean, decision text)
 group by expression`;
 
 const VIEW_SOURCES = `
@@ -110,10 +110,10 @@ where oid in (select oid from api_roles union select view_owner from view_source
 const CATALOG_BLOCK = `
 declare
   policies pg_policies[] := array(${POLICIES});
-  verdicts jsonb[] := '{}';
+  decisions jsonb[] := '{}';
   output_cursor refcursor := 'rowhelm_audit';
 begin
-  ${COLLECT_VERDICTS}
+  ${COLLECT_DECISIONS}
   open output_cursor for
     with
       api_roles as (select oid, rolname, rolbypassrls from pg_roles where rolname in ('anon', 'authenticated')),

@@ -7,9 +7,13 @@ import { CATALOG_QUERY } from './catalog-query';
 
 export const COMMANDS = ['select', 'insert', 'update', 'delete'] as const;
 /** When an expression is true, from the least access to the most. `conditional` depends only on the row. */
-export const VERDICTS = ['never', 'undetermined', 'conditional', 'always'] as const;
+export const POLICY_DECISIONS = ['never', 'undetermined', 'conditional', 'always'] as const;
 
-const clauseSchema = z.object({ sql: z.string(), asWritten: z.enum(VERDICTS), forAnon: z.enum(VERDICTS) });
+const clauseSchema = z.object({
+  sql: z.string(),
+  asWritten: z.enum(POLICY_DECISIONS),
+  forAnon: z.enum(POLICY_DECISIONS),
+});
 
 const policySchema = z.object({
   name: z.string(),
@@ -62,7 +66,7 @@ const catalogSchema = z.object({
 });
 
 export type Command = (typeof COMMANDS)[number];
-export type Verdict = (typeof VERDICTS)[number];
+export type PolicyDecision = (typeof POLICY_DECISIONS)[number];
 export type Clause = z.infer<typeof clauseSchema>;
 export type Policy = z.infer<typeof policySchema>;
 export type Role = z.infer<typeof roleSchema>;

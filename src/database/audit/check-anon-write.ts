@@ -1,7 +1,7 @@
 import { SEVERITIES, type Severity } from '@/domain/audit';
 
 import { getUnreachableReason, listGrantedCommands, type AuditContext } from './api-access';
-import type { Command, Policy, Relation, Role, Verdict } from './catalog';
+import type { Command, Policy, Relation, Role, PolicyDecision } from './catalog';
 import type { FindingDraft } from './finding-draft';
 import { describeCommands, formatPolicyName, joinSentences } from './finding-text';
 import { combinePolicyFixes, fixAnonPolicy } from './policy-fixes';
@@ -45,14 +45,14 @@ export function checkAnonWrite(context: AuditContext, table: Relation): FindingD
 
 function assessPolicy(table: Relation, policy: Policy, anon: Role, grantedWrites: Command[]): Assessment | null {
   const name = formatPolicyName(policy);
-  const getVerdict = (command: Command): Verdict => evaluatePolicy(table, policy, command, createSubject(anon));
+  const getDecision = (command: Command): PolicyDecision => evaluatePolicy(table, policy, command, createSubject(anon));
 
-  const allowedWrites = grantedWrites.filter((command) => isAllowed(getVerdict(command)));
+  const allowedWrites = grantedWrites.filter((command) => isAllowed(getDecision(command)));
   if (allowedWrites.length > 0) {
     const detail = `Signed-out visitors can ${describeCommands(allowedWrites)} rows through policy ${name}.`;
     return { policy, severity: 'high', detail };
   }
-  const undeterminedWrites = grantedWrites.filter((command) => getVerdict(command) === 'undetermined');
+  const undeterminedWrites = grantedWrites.filter((command) => getDecision(command) === 'undetermined');
   if (undeterminedWrites.length > 0) {
     const detail = `Policy ${name} may allow signed-out visitors to ${describeCommands(undeterminedWrites)} rows. It depends on a function, a setting or another table.`;
     return { policy, severity: 'medium', detail };

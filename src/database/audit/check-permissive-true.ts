@@ -46,12 +46,12 @@ function assessPolicy(context: AuditContext, table: Relation, policy: Policy): A
 function assessForRole(context: AuditContext, table: Relation, policy: Policy, role: Role): Assessment | null {
   const writes = listGrantedCommands(context, table, role)
     .filter((command) => command !== 'select')
-    .map((command) => ({ command, verdict: evaluatePolicy(table, policy, command, createSubject(role)) }))
-    .filter(({ verdict }) => verdict !== 'never');
+    .map((command) => ({ command, decision: evaluatePolicy(table, policy, command, createSubject(role)) }))
+    .filter(({ decision }) => decision !== 'never');
   if (writes.length === 0) {
     return null;
   }
-  const unlimitedCommands = writes.filter(({ verdict }) => verdict === 'always').map(({ command }) => command);
+  const unlimitedCommands = writes.filter(({ decision }) => decision === 'always').map(({ command }) => command);
   const limitedAction = isAlwaysTrue(policy.using)
     ? `${describeCommands(writes.map(({ command }) => command))} any row that passes the remaining checks`
     : 'save any values in the rows they can write';
@@ -59,7 +59,7 @@ function assessForRole(context: AuditContext, table: Relation, policy: Policy, r
   return {
     detail: `Policy ${formatPolicyName(policy)} lets ${describeApiRole(role)} ${action}.`,
     isReachable: true,
-    isOpenToAnon: role.name === 'anon' && writes.some(({ verdict }) => isAllowed(verdict)),
+    isOpenToAnon: role.name === 'anon' && writes.some(({ decision }) => isAllowed(decision)),
   };
 }
 

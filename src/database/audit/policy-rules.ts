@@ -1,6 +1,14 @@
-import { VERDICTS, type Clause, type Command, type Policy, type Relation, type Role, type Verdict } from './catalog';
+import {
+  POLICY_DECISIONS,
+  type Clause,
+  type Command,
+  type Policy,
+  type Relation,
+  type Role,
+  type PolicyDecision,
+} from './catalog';
 
-/** `role` selects the policies and `claims` the verdict of each. They name different users behind a view. */
+/** `role` selects the policies and `claims` the decision of each. They name different users behind a view. */
 export type PolicySubject = { role: Role; claims: 'forAnon' | 'asWritten' };
 
 export function createSubject(caller: Role, checkedRole: Role = caller): PolicySubject {
@@ -29,8 +37,8 @@ export function isAlwaysTrue(clause: Clause | null): boolean {
   return clause?.asWritten === 'always';
 }
 
-export function isAllowed(verdict: Verdict): boolean {
-  return verdict === 'always' || verdict === 'conditional';
+export function isAllowed(decision: PolicyDecision): boolean {
+  return decision === 'always' || decision === 'conditional';
 }
 
 export function coversCommand(policy: Policy, command: Command): boolean {
@@ -38,7 +46,12 @@ export function coversCommand(policy: Policy, command: Command): boolean {
 }
 
 /** Returns when `policy` lets `subject` run `command`, given the other policies of `table`. It ignores privileges. */
-export function evaluatePolicy(table: Relation, policy: Policy, command: Command, subject: PolicySubject): Verdict {
+export function evaluatePolicy(
+  table: Relation,
+  policy: Policy,
+  command: Command,
+  subject: PolicySubject,
+): PolicyDecision {
   const policies = table.policies.filter(
     (other) => coversCommand(other, command) && appliesToRole(other, subject.role),
   );
@@ -48,7 +61,7 @@ export function evaluatePolicy(table: Relation, policy: Policy, command: Command
   const restrictivePolicies = policies.filter((other) => !other.isPermissive);
 
   // A missing clause grants nothing in a permissive policy, and restricts nothing in a restrictive one.
-  function evaluateClauses(permissivePolicies: Policy[], getClause: (policy: Policy) => Clause | null): Verdict {
+  function evaluateClauses(permissivePolicies: Policy[], getClause: (policy: Policy) => Clause | null): PolicyDecision {
     return combineWithAnd([
       combineWithOr(permissivePolicies.map((other) => getClause(other)?.[subject.claims] ?? 'never')),
       ...restrictivePolicies.map((other) => getClause(other)?.[subject.claims] ?? 'always'),
@@ -80,10 +93,10 @@ function getNewRowClause(policy: Policy): Clause | null {
   return policy.check ?? policy.using;
 }
 
-function combineWithOr(verdicts: Verdict[]): Verdict {
-  return [...VERDICTS].reverse().find((verdict) => verdicts.includes(verdict)) ?? 'never';
+function combineWithOr(decisions: PolicyDecision[]): PolicyDecision {
+  return [...POLICY_DECISIONS].reverse().find((decision) => decisions.includes(decision)) ?? 'never';
 }
 
-function combineWithAnd(verdicts: Verdict[]): Verdict {
-  return VERDICTS.find((verdict) => verdicts.includes(verdict)) ?? 'always';
+function combineWithAnd(decisions: PolicyDecision[]): PolicyDecision {
+  return POLICY_DECISIONS.find((decision) => decisions.includes(decision)) ?? 'always';
 }

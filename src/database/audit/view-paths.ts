@@ -55,10 +55,10 @@ export function bypassesRls({ table, caller, checkedRole, commands, isMaterializ
   }
   return commands.some((command) =>
     table.policies.some((policy) => {
-      const viewVerdict = evaluatePolicy(table, policy, command, createSubject(caller, checkedRole));
+      const viewDecision = evaluatePolicy(table, policy, command, createSubject(caller, checkedRole));
       const isGranted = table.grantedCommands[caller.name]?.includes(command);
-      const directVerdict = isGranted ? evaluatePolicy(table, policy, command, createSubject(caller)) : 'never';
-      return viewVerdict !== 'never' && viewVerdict !== directVerdict;
+      const directDecision = isGranted ? evaluatePolicy(table, policy, command, createSubject(caller)) : 'never';
+      return viewDecision !== 'never' && viewDecision !== directDecision;
     }),
   );
 }

@@ -54,7 +54,7 @@ export function useRowWriter(
     return verifyOutcome(executeSql, table, firstOutcome);
   }
 
-  async function settleWrite(getOutcome: () => Promise<WriteOutcome>): Promise<void> {
+  async function trackWrite(getOutcome: () => Promise<WriteOutcome>): Promise<void> {
     if (isWritingRef.current) {
       return;
     }
@@ -75,13 +75,13 @@ export function useRowWriter(
   return {
     isWriting,
     outcome,
-    submitWrite: (request) => void settleWrite(() => sendWrite(executeSql, table, request)),
+    submitWrite: (request) => void trackWrite(() => sendWrite(executeSql, table, request)),
     repeatVerification() {
       if (outcome === null) {
         return;
       }
       const { write, isUndo, responseFailure: failure } = outcome;
-      void settleWrite(async () => (failure ? { write, isUndo, result: { kind: 'failed', failure } } : outcome));
+      void trackWrite(async () => (failure ? { write, isUndo, result: { kind: 'failed', failure } } : outcome));
     },
     clearOutcome: () => setOutcome(null),
   };

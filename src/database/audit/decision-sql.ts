@@ -104,9 +104,9 @@ row_filter := plan #>> '{0,Plan,Filter}';`;
 
 /**
  * A PL/pgSQL block that plans each distinct expression of `policies`, as written and for `anon`, and appends
- * `{ expression, is_anon, verdict }` to `verdicts`.
+ * `{ expression, is_anon, decision }` to `decisions`.
  */
-export const COLLECT_VERDICTS = `
+export const COLLECT_DECISIONS = `
 declare
   source record;
   token text;
@@ -115,7 +115,7 @@ declare
   folded_sql text;
   plan jsonb;
   row_filter text;
-  verdict text;
+  decision text;
 begin
   for source in
     select
@@ -138,7 +138,7 @@ begin
         folded_sql := regexp_replace(row_filter, ${quoteLiteral(NULL_IN_ARRAY_PATTERN)}, ${quoteLiteral('(NULL AND \\1')}, 'g');
         ${PLAN_EXPRESSION}
       end if;
-      verdict := case
+      decision := case
         when plan #>> '{0,Plan,One-Time Filter}' = 'false' then 'never'
         when plan #> '{0,Plan,Plans}' is not null then 'undetermined'
         when row_filter is null then 'always'
@@ -147,11 +147,11 @@ begin
         else 'conditional'
       end;
     exception when others or assert_failure then
-      verdict := 'undetermined';
+      decision := 'undetermined';
     end;
-    verdicts := array_append(
-      verdicts,
-      jsonb_build_object('expression', source.expression, 'is_anon', source.is_anon, 'verdict', verdict)
+    decisions := array_append(
+      decisions,
+      jsonb_build_object('expression', source.expression, 'is_anon', source.is_anon, 'decision', decision)
     );
   end loop;
 end;`;
