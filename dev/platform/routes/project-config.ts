@@ -20,6 +20,8 @@ export function createProjectConfigRoutes(state: PlatformState): Router {
         db_extra_search_path: 'public, extensions',
         db_pool: null,
         db_pool_acquisition_timeout: null,
+        db_pool_max_lifetime: null,
+        db_pool_max_idletime: null,
         max_rows: 1000,
         jwt_secret: `jwt_secret_${ref}`,
       });
