@@ -4,7 +4,7 @@ import { getRowKey } from '@/domain/table-row';
 import { platform } from '@tests/support/platform';
 
 import { createTrigger, describeCells, ITEMS } from './items-table';
-import { createInsert, createItems, createUpdate, executeSql, loadTable, runSql, updateRow } from './table-access';
+import { createInsert, createItems, executeSql, loadTable, runSql, updateRow } from './table-access';
 
 beforeAll(() => platform.resetPlatform());
 

@@ -1,7 +1,6 @@
 import { queryDatabase } from './database';
 import { SANDBOX_REF, STOREFRONT_REF } from './platform';
 import { renderApp } from './render-app';
-import { pressButtons } from './user-actions';
 
 /** Opens Table Detail on the Free tier. */
 export function openTableDetail(table: string, ref = STOREFRONT_REF) {
