@@ -96,6 +96,7 @@ module.exports = defineConfig([
         __dirname: 'readonly',
         jest: 'readonly',
         beforeEach: 'readonly',
+        afterAll: 'readonly',
         afterEach: 'readonly',
         expect: 'readonly',
       },
