@@ -96,7 +96,6 @@ module.exports = defineConfig([
         __dirname: 'readonly',
         jest: 'readonly',
         beforeEach: 'readonly',
-        afterAll: 'readonly',
         afterEach: 'readonly',
         expect: 'readonly',
       },

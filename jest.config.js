@@ -7,6 +7,8 @@ module.exports = {
   // Workers often wait for PostgreSQL, so one more than the cores helps. They all share its connection limit.
   maxWorkers: Math.min(4, availableParallelism() + 1),
   workerIdleMemoryLimit: '2500MB',
+  // Freeing a heap of that size takes longer than the default of 500 ms.
+  workerGracefulExitTimeout: 5_000,
   projects: [
     createNodeProject('unit', ['{src,tests/contract}/**/*.test.ts'], { usesPlatform: false }),
     createNodeProject('integration', ['tests/{api,database,platform}/**/*.test.ts']),

@@ -14,6 +14,7 @@ const COMMON_OPTIONS = {
 const PLATFORM_OPTIONS = {
   globalSetup: '<rootDir>/tests/support/global-setup.ts',
   globalTeardown: '<rootDir>/tests/support/global-teardown.ts',
+  setupFilesAfterEnv: ['<rootDir>/tests/support/socket-cleanup.ts'],
 };
 
 function createNodeProject(displayName, patterns, { usesPlatform = true } = {}) {
@@ -62,7 +63,7 @@ function createPhoneProject(platform, directories) {
       // Metro resolves this package to src/; the worklets in its CommonJS build fail under Reanimated.
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
     },
-    setupFilesAfterEnv: ['<rootDir>/tests/support/phone-setup.js'],
+    setupFilesAfterEnv: [...PLATFORM_OPTIONS.setupFilesAfterEnv, '<rootDir>/tests/support/phone-setup.js'],
   };
 }
 
