@@ -63,7 +63,7 @@ test.each([
   'update keywords set drop = keywords.as where true',
   'create temp table scratch (id int) on commit drop',
   'create rule purge as on insert to orders do instead (delete from logs)',
-  'create function purge() returns void language sql as $$ delete from logs $$',
+  'create function delete_logs() returns void language sql as $$ delete from logs $$',
   'create procedure purge() begin atomic with d as (delete from logs returning 1) select 1; end',
   'do $$ declare drop int; truncate int; begin drop := 1; perform case when true then truncate end; end $$',
   'do $$ begin merge into logs using users on logs.id = users.id when matched then update set message = name; end $$',
