@@ -25,26 +25,8 @@ export const ESTIMATED_ROW_COUNT_EXPRESSION = `
     else nullif(relation.reltuples, -1)::bigint
   end`;
 
-/** Defines `table_columns`: each column of `relation_oid` with the `pg_type` fields of its base type. */
-export const TABLE_COLUMNS_CTE = `
-  with recursive column_types as (
-    select attnum, atttypid as type_oid
-    from pg_catalog.pg_attribute
-    where attrelid = relation_oid and attnum > 0 and not attisdropped
-    union all
-    select attnum, (select typbasetype from pg_catalog.pg_type where oid = type_oid)
-    from column_types
-    where type_oid <> 0
-  ),
-  table_columns as (
-    select attribute.*, base_type.*, type_oid, coalesce(attribute.attnum = any (key_numbers), false) as is_key
-    from column_types
-    join pg_catalog.pg_attribute as attribute on attrelid = relation_oid and attribute.attnum = column_types.attnum
-    cross join lateral (
-      select typname, typnamespace, typtype, typcategory from pg_catalog.pg_type where oid = type_oid limit 1
-    ) as base_type
-    where typtype <> 'd'
-  )`;
+/** Selects the `pg_attribute` rows of the visible columns of `relation_oid`. */
+export const TABLE_COLUMN_CONDITION = 'attrelid = relation_oid and attnum > 0 and not attisdropped';
 
 export const SIGNATURE_EXPRESSION = `(
   select md5(row(
@@ -53,7 +35,7 @@ export const SIGNATURE_EXPRESSION = `(
     array_agg(row(attnum, attname, atttypid, atttypmod, attnotnull) order by attnum)
   )::text)
   from pg_catalog.pg_attribute
-  where attrelid = relation_oid and attnum > 0 and not attisdropped
+  where ${TABLE_COLUMN_CONDITION}
 )`;
 
 /** Returns SQL for the names of the columns `numbersSql` of the relation `oidSql`, in that array's order. */

@@ -6,7 +6,7 @@ import type { TableInfo, TableName } from '@/domain/table';
 import { quoteLiteral } from '@/sql/quote';
 
 import { querySingleRow } from '../query-rows';
-import { buildColumnNamesExpression } from './catalog-sql';
+import { buildColumnNamesExpression, TABLE_COLUMN_CONDITION } from './catalog-sql';
 import { FIRST_PAGE_CURSOR, PAGE_ROW_COUNT } from './page-clauses';
 import { buildPageStatement, createPage, type RowPage } from './read-page';
 import { encodedRowsSchema } from './row-encoding';
@@ -38,7 +38,7 @@ const PAGING_KEY_ASSIGNMENT = `
 // The parser's answer also covers arrays, domains and composite types, which the catalog does not list.
 const UNORDERED_TYPES_ASSIGNMENT = `
   for column_type_oid in
-    select distinct atttypid from pg_catalog.pg_attribute where attrelid = relation_oid and attnum > 0 and not attisdropped
+    select distinct atttypid from pg_catalog.pg_attribute where ${TABLE_COLUMN_CONDITION}
   loop
     begin
       execute format('select null::%s where false order by 1', column_type_oid::regtype);

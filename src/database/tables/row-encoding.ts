@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { TableInfo } from '@/domain/table';
 import { NULL_CELL, PREVIEW_LENGTH, type Cell, type TableRow } from '@/domain/table-row';
 
-import { TABLE_COLUMNS_CTE } from './catalog-sql';
+import { TABLE_COLUMN_CONDITION } from './catalog-sql';
 
 const MAX_PREVIEWED_BYTE_COUNT = 16_384;
 
@@ -27,9 +27,9 @@ type EncodedRow = z.infer<typeof encodedRowsSchema>[number];
 
 // concat() calls the type's output function, whereas a cast to text trims char(n) and adds a netmask to inet.
 // num_nulls() is 0 for a composite value whose fields are all NULL, whereas IS NULL is true.
+// A domain has the typoutput and typcategory of its base type.
 function buildRowExpressionAssignment(templateSql: string): string {
   return `
-  ${TABLE_COLUMNS_CTE}
   select format(
     'to_json(array[to_json(%s)%s])',
     case when key_numbers is null then '0' else format('coalesce(nullif(tableoid::bigint, %s), 0)', relation_oid) end,
@@ -37,19 +37,21 @@ function buildRowExpressionAssignment(templateSql: string): string {
       format(
         ', case when num_nulls(%1$I) = 0 then ' || ${templateSql} || ' end',
         attname,
-        format(case when type_oid = any ('{text,varchar,bool}'::regtype[]) then '%I::text' else 'concat(%I)' end, attname)
+        format(case when typoutput = any ('{textout,varcharout,boolout}'::regproc[]) then '%I::text' else 'concat(%I)' end, attname)
       ),
       '' order by attnum
     )
   )
   into row_expression
-  from table_columns;`;
+  from pg_catalog.pg_attribute
+  join pg_catalog.pg_type as column_type on column_type.oid = atttypid
+  where ${TABLE_COLUMN_CONDITION};`;
 }
 
 /** PL/pgSQL that sets `row_expression` to SQL that encodes a row as previews. Key cells are whole. */
 export const PREVIEW_ROW_ASSIGNMENT = buildRowExpressionAssignment(`
   case
-    when is_key then '${WHOLE_VALUE_TEMPLATE}'
+    when attnum = any (key_numbers) then '${WHOLE_VALUE_TEMPLATE}'
     when typcategory = 'S' or attlen > 0 then '${PREVIEW_TEMPLATE}'
     else '${SIZE_LIMITED_PREVIEW_TEMPLATE}'
   end`);
@@ -65,7 +67,7 @@ export function buildFullRowAssignment(maxValueLength: number): string {
     from (select %2$s as cell_text offset 0) as cell
   )`;
   return buildRowExpressionAssignment(
-    `case when is_key or attlen > 0 then '${WHOLE_VALUE_TEMPLATE}' else '${template}' end`,
+    `case when attnum = any (key_numbers) or attlen > 0 then '${WHOLE_VALUE_TEMPLATE}' else '${template}' end`,
   );
 }
 

@@ -6,7 +6,7 @@ import {
   buildColumnNamesExpression,
   ESTIMATED_ROW_COUNT_EXPRESSION,
   SIGNATURE_EXPRESSION,
-  TABLE_COLUMNS_CTE,
+  TABLE_COLUMN_CONDITION,
   tableKindSchema,
 } from './catalog-sql';
 
@@ -31,6 +31,27 @@ const COLUMN_KINDS = new Map<string, ColumnKind>([
   ['timestamptz', 'timestamptz'],
 ]);
 
+/** Defines `table_columns`: each column of `relation_oid` with the `pg_type` fields of its base type. */
+const TABLE_COLUMNS_CTE = `
+  with recursive column_types as (
+    select attnum, atttypid as type_oid
+    from pg_catalog.pg_attribute
+    where ${TABLE_COLUMN_CONDITION}
+    union all
+    select attnum, (select typbasetype from pg_catalog.pg_type where oid = type_oid)
+    from column_types
+    where type_oid <> 0
+  ),
+  table_columns as (
+    select attribute.*, base_type.*, type_oid
+    from column_types
+    join pg_catalog.pg_attribute as attribute on attrelid = relation_oid and attribute.attnum = column_types.attnum
+    cross join lateral (
+      select typname, typnamespace, typtype from pg_catalog.pg_type where oid = type_oid limit 1
+    ) as base_type
+    where typtype <> 'd'
+  )`;
+
 // A field with its usual value is NULL here and is omitted, which halves the metadata of a wide table.
 const COLUMNS_QUERY = `
   ${TABLE_COLUMNS_CTE}
@@ -41,7 +62,7 @@ const COLUMNS_QUERY = `
     'baseTypeSchema', (select nullif(nspname, 'pg_catalog') from pg_catalog.pg_namespace where oid = typnamespace),
     'default', (select pg_get_expr(adbin, adrelid) from pg_catalog.pg_attrdef where adrelid = attrelid and adnum = attnum),
     'nullable', nullif(not attnotnull, true),
-    'isPk', nullif(is_key, false),
+    'isPk', nullif(attnum = any (key_numbers), false),
     'isDomain', nullif(atttypid <> type_oid, false),
     'isOrderable', nullif(atttypid <> all (unordered_type_oids), true),
     'isIdentity', nullif(attidentity <> '', false),
