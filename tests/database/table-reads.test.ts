@@ -150,6 +150,17 @@ describe('search and filters', () => {
     expect(listIds(await readAllRows(items.table, { searchText }))).toEqual(expectedIds);
   });
 
+  test.each([
+    ['nan', `'NaN'::numeric`],
+    ['bc', `'0044-03-15 BC'::date`],
+    ['TRUE', 'true'],
+    ['A0EEBC99', `'a0eebc99-9c0b-4ef8-bb6d-6bb9bd380a11'::uuid`],
+  ])('a search for %s finds %s in the other case', async (searchText, expression) => {
+    const { table } = await createItems(`create table items as select 1 as id, ${expression} as value`);
+
+    expect(listIds(await readAllRows(table, { searchText }))).toEqual([1]);
+  });
+
   test.each<[RowFilter, number[]]>([
     [{ columnName: 'price', operator: '<=', value: '2.49' }, [1]],
     [{ columnName: 'price', operator: '<>', value: '9' }, [1, 2, 3]],
@@ -187,6 +198,20 @@ describe('search and filters', () => {
 
     expect(listIds(rows)).toEqual([3, 1]);
   });
+});
+
+test.each([
+  ['boolean', 'true', 'true'],
+  ['char(3)', 'a', 'a  '],
+  ['varchar(3)', 'a ', 'a '],
+  ['inet', '10.0.0.1', '10.0.0.1'],
+])('a nested domain over %s has the text of its base type', async (baseType, value, expectedText) => {
+  const { row } = await createItems(`
+    create domain inner_domain as ${baseType};
+    create domain outer_domain as inner_domain;
+    create table items as select '${value}'::outer_domain as value`);
+
+  expect(listValues(row)).toEqual([expectedText]);
 });
 
 describe('long values', () => {

@@ -5,8 +5,11 @@ import { quoteIdentifier, quoteLiteral, quoteQualifiedName } from '@/sql/quote';
 
 const TEMPORAL_SEARCH_PATTERN = /^([\d :.+-]*(bc)?|-?infinity)$/i;
 
-/** A search skips the columns whose text cannot contain it, because printing every value dominates a scan. */
-const SEARCH_PATTERNS: Partial<Record<ColumnKind, RegExp>> = {
+/**
+ * The kinds that print as ASCII, each with the search texts that it can contain.
+ * A search skips the other columns of these kinds, because printing every value dominates a scan.
+ */
+const ASCII_SEARCH_PATTERNS: Partial<Record<ColumnKind, RegExp>> = {
   integer: /^-?\d*$/,
   decimal: /^([\d.e+-]+|nan|-?infinity)$/i,
   boolean: /^(true|false)$/i,
@@ -21,9 +24,9 @@ function quoteBaseType({ baseType, baseTypeSchema }: TableColumn): string {
 }
 
 /** The text that a cell shows. The explicit collation replaces a nondeterministic one, under which 'a' equals 'A'. */
-export function buildTextExpression(column: TableColumn): string {
+export function buildTextExpression(column: TableColumn, collation: 'default' | 'C' = 'default'): string {
   const name = quoteIdentifier(column.name);
-  return `${column.kind === 'boolean' ? `${name}::text` : `concat(${name})`} collate "default"`;
+  return `${column.kind === 'boolean' ? `${name}::text` : `concat(${name})`} collate "${collation}"`;
 }
 
 /** The left operand for `buildComparableValue`. A domain over an enum has no operators until it is cast. */
@@ -49,14 +52,16 @@ export function joinConditions(conditions: readonly string[]): string {
   return conditions.length === 0 ? 'true' : conditions.join('\n  and ');
 }
 
+// ILIKE would lowercase the pattern again for every row. For ASCII text, the "C" collation lowercases fastest.
 function buildContainsCondition(column: TableColumn, text: string): string {
-  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-  return `${buildTextExpression(column)} ilike ${quoteLiteral(pattern)}`;
+  const pattern = quoteLiteral(`%${text.replace(/[\\%_]/g, '\\$&')}%`);
+  const collation = column.kind in ASCII_SEARCH_PATTERNS ? 'C' : 'default';
+  return `lower(${buildTextExpression(column, collation)}) like lower(${pattern} collate "${collation}")`;
 }
 
 export function buildSearchCondition(table: TableInfo, searchText: string): string {
   const conditions = table.columns
-    .filter((column) => SEARCH_PATTERNS[column.kind]?.test(searchText) ?? true)
+    .filter((column) => ASCII_SEARCH_PATTERNS[column.kind]?.test(searchText) ?? true)
     .map((column) => buildContainsCondition(column, searchText));
   return conditions.length === 0 ? 'false' : `(${conditions.join(' or ')})`;
 }
