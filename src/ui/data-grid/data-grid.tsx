@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -46,7 +46,8 @@ function VirtualizedGrid({
   pageKey,
   refreshControl,
   onPressColumn,
-  ...handlers
+  onPressRow,
+  onOpenCell,
 }: GridDataProps & { refreshControl?: ReactElement<RefreshControlProps> }): ReactNode {
   const insets = useSafeAreaInsets();
   const viewportWidth = useWindowDimensions().width - insets.left - insets.right;
@@ -54,7 +55,11 @@ function VirtualizedGrid({
   const { paddingBottom } = useContentPadding();
   const [scrollStepIndex, setScrollStepIndex] = useState(0);
 
-  const layouts = computeColumnLayouts(columns, rows, viewportWidth, fontScale);
+  // It reads every cell, and React Compiler would repeat it for each scroll step.
+  const layouts = useMemo(
+    () => computeColumnLayouts(columns, rows, viewportWidth, fontScale),
+    [columns, rows, viewportWidth, fontScale],
+  );
   const contentWidth = layouts.reduce((sum, { width }) => sum + width, 2 * GRID_MARGIN);
   // Narrower rows can end before the last reported offset, and no scroll event has to follow.
   const scrollOffset = Math.min(scrollStepIndex * SCROLL_STEP, contentWidth - viewportWidth);
@@ -87,7 +92,8 @@ function VirtualizedGrid({
               rowIndex={index}
               description={describeRow(columns, item)}
               layouts={visibleLayouts}
-              {...handlers}
+              onPressRow={onPressRow}
+              onOpenCell={onOpenCell}
             />
           )}
         />

@@ -1,6 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '../icon';
@@ -132,19 +132,32 @@ export function GridBodyRow({ row, rowIndex, description, layouts, ...handlers }
   return (
     <RowPressable rowIndex={rowIndex} description={description} style={styles.row} {...handlers}>
       {layouts.map((layout) => (
-        <CellPressable
+        <GridBodyCell
           key={layout.index}
           rowIndex={rowIndex}
-          columnIndex={layout.index}
-          columnName={layout.column.name}
+          layout={layout}
           value={row[layout.index] ?? null}
-          style={[styles.cell, getCellPosition(layout), layout.column.isNumeric && styles.numericCell]}
           {...handlers}
         />
       ))}
     </RowPressable>
   );
 }
+
+type GridBodyCellProps = RowHandlers & { rowIndex: number; layout: ColumnLayout; value: GridCell };
+
+/** A horizontal scroll renders each row again, and this memo limits the work to the cells that come into view. */
+const GridBodyCell = memo(function GridBodyCell({ layout, ...props }: GridBodyCellProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <CellPressable
+      columnIndex={layout.index}
+      columnName={layout.column.name}
+      style={[styles.cell, getCellPosition(layout), layout.column.isNumeric && styles.numericCell]}
+      {...props}
+    />
+  );
+});
 
 const useStyles = createThemedStyles((colors) => ({
   header: { height: 48, backgroundColor: colors.fill },
