@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import { TIER_RESTRICTIONS } from '@/domain/access';
@@ -24,7 +24,7 @@ import { Text } from '@/ui/text';
 import { useShowToast } from '@/ui/toast';
 import { SPACING } from '@/ui/tokens';
 
-import { OfferCard } from './offer-card';
+import { formatOfferPrice, OfferCard } from './offer-card';
 import { TierTable } from './tier-table';
 
 const DEFAULT_TEXT = { title: 'Choose your plan', detail: 'Free stays free. Paid plans lift its limits.' };
@@ -32,6 +32,8 @@ const PERIOD_OPTIONS = [
   { value: 'monthly', label: 'Monthly' },
   { value: 'yearly', label: 'Yearly' },
 ] as const;
+// Below this height the offers precede the table, so that Buy never appears without the choice that it confirms.
+const MIN_FULL_LAYOUT_HEIGHT = 780;
 const restrictionSchema = z.enum(TIER_RESTRICTIONS).nullable().catch(null);
 
 function isEntitledTo(entitlement: Entitlement, offer: Offer): boolean {
@@ -41,6 +43,7 @@ function isEntitledTo(entitlement: Entitlement, offer: Offer): boolean {
 export function PaywallScreen(): ReactNode {
   const { billing, haptics } = useServices();
   const showToast = useShowToast();
+  const isShortScreen = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const entitlement = useEntitlement();
   const restriction = restrictionSchema.parse(useLocalSearchParams().restriction);
   const [initialTier] = useState(entitlement.tier);
@@ -58,6 +61,9 @@ export function PaywallScreen(): ReactNode {
   );
   const selectedOffer = periodOffers.find((offer) => offer.tier === selectedTier);
   const isCurrentOffer = selectedOffer !== undefined && isEntitledTo(entitlement, selectedOffer);
+  const tierTable = <TierTable highlightedTier={selectedTier} />;
+  // The offers can be scrolled out of view, so the text below Buy repeats the price.
+  const renewalText = selectedOffer === undefined ? period : `at ${formatOfferPrice(selectedOffer)}`;
 
   function buyOffer(offer: Offer): void {
     restoration.reset();
@@ -90,6 +96,33 @@ export function PaywallScreen(): ReactNode {
           />
         </HeaderBar>
       }
+      footer={
+        <>
+          <BillingErrorNotice error={purchase.error} />
+          {purchase.isSuccess && !isEntitledTo(entitlement, purchase.variables) && (
+            <Notice
+              tone="success"
+              title="Plan change scheduled"
+              detail={`You keep your current plan until the store starts ${TIER_NAMES[purchase.variables.tier]}, ${purchase.variables.period}.`}
+            />
+          )}
+          <Button
+            label={isCurrentOffer ? 'Current plan' : `Buy ${TIER_NAMES[selectedTier]}`}
+            isDisabled={selectedOffer === undefined || isCurrentOffer}
+            isPending={purchase.isPending}
+            onPress={() => selectedOffer && buyOffer(selectedOffer)}
+          />
+          <Column style={styles.terms}>
+            <Text variant="caption" color="muted" align="center" isCompact>
+              {`Renews ${renewalText} until you cancel it in the store.`}
+            </Text>
+            <Row gap="xl">
+              <CapsuleButton variant="link" label="Terms" onPress={() => router.push('/terms')} />
+              <CapsuleButton variant="link" label="Privacy" onPress={() => router.push('/privacy')} />
+            </Row>
+          </Column>
+        </>
+      }
     >
       <ScrollContent>
         <RestorationNotice restoration={restoration} />
@@ -99,9 +132,7 @@ export function PaywallScreen(): ReactNode {
           </Text>
           <Text color="muted">{detail}</Text>
         </Column>
-        <Column style={styles.table}>
-          <TierTable highlightedTier={selectedTier} />
-        </Column>
+        {!isShortScreen && <Column style={styles.table}>{tierTable}</Column>}
         <Column gap="sm">
           <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
           {offers.isPending && (
@@ -124,30 +155,8 @@ export function PaywallScreen(): ReactNode {
               ))}
             </Row>
           )}
-          <BillingErrorNotice error={purchase.error} />
-          {purchase.isSuccess && !isEntitledTo(entitlement, purchase.variables) && (
-            <Notice
-              tone="success"
-              title="Plan change scheduled"
-              detail={`You keep your current plan until the store starts ${TIER_NAMES[purchase.variables.tier]}, ${purchase.variables.period}.`}
-            />
-          )}
-          <Button
-            label={isCurrentOffer ? 'Current plan' : `Buy ${TIER_NAMES[selectedTier]}`}
-            isDisabled={selectedOffer === undefined || isCurrentOffer}
-            isPending={purchase.isPending}
-            onPress={() => selectedOffer && buyOffer(selectedOffer)}
-          />
         </Column>
-        <Column style={styles.terms}>
-          <Text variant="caption" color="muted" align="center">
-            Renews {period} until you cancel it in your store account.
-          </Text>
-          <Row gap="xl">
-            <CapsuleButton variant="link" label="Terms" onPress={() => router.push('/terms')} />
-            <CapsuleButton variant="link" label="Privacy" onPress={() => router.push('/privacy')} />
-          </Row>
-        </Column>
+        {isShortScreen && tierTable}
       </ScrollContent>
     </Screen>
   );
@@ -156,5 +165,5 @@ export function PaywallScreen(): ReactNode {
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACING.xs },
   table: { flexGrow: 1 },
-  terms: { alignItems: 'center', marginBottom: -SPACING.xl },
+  terms: { alignItems: 'center', marginBottom: -SPACING.sm },
 });
