@@ -35,6 +35,6 @@ export function formatElapsedTime(durationMs: number): string {
 
 export function describeBackendState({ state, blockerPids }: Backend): string {
   return blockerPids.length > 0
-    ? `Waiting for pid ${[...new Set(blockerPids)].join(', ')}`
+    ? `Blocked by ${[...new Set(blockerPids)].join(', ')}`
     : capitalizeText(state ?? 'background process');
 }

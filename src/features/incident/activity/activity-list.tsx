@@ -88,6 +88,7 @@ function BackendRow({
   const isTicking = isLive && !isFinished;
   const nowMs = useCurrentTime(isTicking ? 1_000 : null);
   const durationMs = backend.durationMs + (isTicking ? Math.max(0, nowMs - receivedTimeMs) : 0);
+  const stateText = isFinished ? 'Ended' : describeBackendState(backend);
   const singleLineQuery = backend.query.replace(/\s+/g, ' ').trim();
 
   return (
@@ -102,14 +103,14 @@ function BackendRow({
         <Row gap="sm">
           <StatusChip {...status} />
           <Text variant="footnote" color="muted" isNumeric isCompact numberOfLines={1} style={styles.metadata}>
-            {joinMetadata(formatElapsedTime(durationMs), `pid ${backend.pid}`)}
+            {formatElapsedTime(durationMs)}
           </Text>
         </Row>
         <Text variant="code" color={isFinished ? 'muted' : 'default'} numberOfLines={1}>
           {singleLineQuery}
         </Text>
         <Text variant="footnote" color="muted" numberOfLines={1}>
-          {joinMetadata(isFinished ? 'Ended' : describeBackendState(backend), backend.application, backend.role)}
+          {joinMetadata(`pid ${backend.pid}`, stateText, backend.application, backend.role)}
         </Text>
       </Touchable>
       <CapsuleButton
