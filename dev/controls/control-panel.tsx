@@ -108,7 +108,9 @@ export function ControlPanel({
 
 function formatOption(option: string): string {
   const words = option.replace(/[A-Z]|\d+/g, (boundary) => ` ${boundary.toLowerCase()}`);
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return (words.charAt(0).toUpperCase() + words.slice(1)).replace(/\b(id|html)\b/gi, (acronym) =>
+    acronym.toUpperCase(),
+  );
 }
 
 type OptionGroupProps<Option> = {
