@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { RowPage } from '@/database/tables/read-page';
 import { formatBytes } from '@/domain/format';
@@ -11,7 +11,7 @@ import { useServices } from '@/services-context';
 import { DataGrid, type DataLayout } from '@/ui/data-grid/data-grid';
 import type { GridCell, GridColumn } from '@/ui/data-grid/grid-model';
 
-import { CellSheet, type CellSelection } from '../cell-sheet';
+import type { CellSelection } from '../cell-sheet';
 import { storeRowSnapshot } from '../row-editor/use-opened-row';
 import { getRowHref } from '../table-routes';
 
@@ -23,6 +23,7 @@ type PageGridProps = {
   layout: DataLayout;
   onRefresh: () => Promise<unknown>;
   onPressColumn: (column: TableColumn) => void;
+  onOpenCell: (selection: CellSelection) => void;
 };
 
 /** It takes no `RowBrowser`, which changes with every keystroke and request, so that its cells stay memoized. */
@@ -34,10 +35,10 @@ export function PageGrid({
   layout,
   onRefresh,
   onPressColumn,
+  onOpenCell,
 }: PageGridProps): ReactNode {
   const queryClient = useQueryClient();
   const { createId } = useServices();
-  const [selection, setSelection] = useState<CellSelection | null>(null);
 
   function openRow(rowIndex: number): void {
     const row = rows[rowIndex];
@@ -64,24 +65,21 @@ export function PageGrid({
     const row = rows[rowIndex];
     const column = table.columns[columnIndex];
     if (row && column) {
-      setSelection({ table, row, column });
+      onOpenCell({ table, row, column });
     }
   }
 
   return (
-    <>
-      <DataGrid
-        layout={layout}
-        pageKey={pageKey}
-        columns={table.columns.map((column) => createGridColumn(column, sort))}
-        rows={rows.map((row) => row.cells.map(createGridCell))}
-        onRefresh={onRefresh}
-        onPressRow={openRow}
-        onPressColumn={openColumn}
-        onOpenCell={openCell}
-      />
-      {selection && <CellSheet projectRef={projectRef} {...selection} onClose={() => setSelection(null)} />}
-    </>
+    <DataGrid
+      layout={layout}
+      pageKey={pageKey}
+      columns={table.columns.map((column) => createGridColumn(column, sort))}
+      rows={rows.map((row) => row.cells.map(createGridCell))}
+      onRefresh={onRefresh}
+      onPressRow={openRow}
+      onPressColumn={openColumn}
+      onOpenCell={openCell}
+    />
   );
 }
 

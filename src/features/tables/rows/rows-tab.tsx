@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { DataLayout } from '@/ui/data-grid/data-grid';
@@ -6,6 +6,7 @@ import { FailureMessage } from '@/ui/failure-message';
 import { Column } from '@/ui/layout';
 import { SPACING } from '@/ui/tokens';
 
+import { CellSheet, type CellSelection } from '../cell-sheet';
 import type { CriteriaStep } from './criteria-bar';
 import { NoRowsState } from './no-rows-state';
 import { PageGrid } from './page-grid';
@@ -19,6 +20,8 @@ type RowsTabProps = {
 };
 
 export function RowsTab({ projectRef, browser, layout, onChangeCriteriaStep }: RowsTabProps): ReactNode {
+  // The selection outlives the grid, which unmounts while a new token reloads the page.
+  const [selection, setSelection] = useState<CellSelection | null>(null);
   const { page, failure } = browser;
   if (page === undefined || page.rows.length === 0) {
     return <NoRowsState browser={browser} onAddFilter={() => onChangeCriteriaStep({ kind: 'column' })} />;
@@ -42,7 +45,9 @@ export function RowsTab({ projectRef, browser, layout, onChangeCriteriaStep }: R
         layout={layout}
         onRefresh={browser.refreshRows}
         onPressColumn={(column) => onChangeCriteriaStep({ kind: 'operator', column })}
+        onOpenCell={setSelection}
       />
+      {selection && <CellSheet projectRef={projectRef} {...selection} onClose={() => setSelection(null)} />}
     </Column>
   );
 }
