@@ -12,19 +12,19 @@ import { Touchable } from '@/ui/touchable';
 
 const PERIOD_UNITS: Record<BillingPeriod, string> = { monthly: 'a month', yearly: 'a year' };
 
-export function formatOfferPrice({ displayPrice, period }: Offer): string {
-  return `${displayPrice} ${PERIOD_UNITS[period]}`;
-}
-
 type OfferCardProps = { offer: Offer; isSelected: boolean; isCurrent: boolean; onPress: () => void };
 
-export function OfferCard({ offer, isSelected, isCurrent, onPress }: OfferCardProps): ReactNode {
+export function OfferCard({
+  offer: { tier, period, displayPrice },
+  isSelected,
+  isCurrent,
+  onPress,
+}: OfferCardProps): ReactNode {
   const styles = useStyles();
-  const { tier, period, displayPrice } = offer;
   return (
     <Touchable
       role="radio"
-      label={`${TIER_NAMES[tier]}, ${formatOfferPrice(offer)}`}
+      label={`${TIER_NAMES[tier]}, ${displayPrice} ${PERIOD_UNITS[period]}`}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.card, isSelected && styles.selectedCard]}

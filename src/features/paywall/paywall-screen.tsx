@@ -24,7 +24,7 @@ import { Text } from '@/ui/text';
 import { useShowToast } from '@/ui/toast';
 import { SPACING } from '@/ui/tokens';
 
-import { formatOfferPrice, OfferCard } from './offer-card';
+import { OfferCard } from './offer-card';
 import { TierTable } from './tier-table';
 
 const DEFAULT_TEXT = { title: 'Choose your plan', detail: 'Free stays free. Paid plans lift its limits.' };
@@ -32,7 +32,7 @@ const PERIOD_OPTIONS = [
   { value: 'monthly', label: 'Monthly' },
   { value: 'yearly', label: 'Yearly' },
 ] as const;
-// Below this height the offers precede the table, so that Buy never appears without the choice that it confirms.
+// Below this height the table comes last, so that the offers and Buy are visible without scrolling.
 const MIN_FULL_LAYOUT_HEIGHT = 780;
 const restrictionSchema = z.enum(TIER_RESTRICTIONS).nullable().catch(null);
 
@@ -62,8 +62,6 @@ export function PaywallScreen(): ReactNode {
   const selectedOffer = periodOffers.find((offer) => offer.tier === selectedTier);
   const isCurrentOffer = selectedOffer !== undefined && isEntitledTo(entitlement, selectedOffer);
   const tierTable = <TierTable highlightedTier={selectedTier} />;
-  // The offers can be scrolled out of view, so the text below Buy repeats the price.
-  const renewalText = selectedOffer === undefined ? period : `at ${formatOfferPrice(selectedOffer)}`;
 
   function buyOffer(offer: Offer): void {
     restoration.reset();
@@ -95,33 +93,6 @@ export function PaywallScreen(): ReactNode {
             onPress={restorePurchases}
           />
         </HeaderBar>
-      }
-      footer={
-        <>
-          <BillingErrorNotice error={purchase.error} />
-          {purchase.isSuccess && !isEntitledTo(entitlement, purchase.variables) && (
-            <Notice
-              tone="success"
-              title="Plan change scheduled"
-              detail={`You keep your current plan until the store starts ${TIER_NAMES[purchase.variables.tier]}, ${purchase.variables.period}.`}
-            />
-          )}
-          <Button
-            label={isCurrentOffer ? 'Current plan' : `Buy ${TIER_NAMES[selectedTier]}`}
-            isDisabled={selectedOffer === undefined || isCurrentOffer}
-            isPending={purchase.isPending}
-            onPress={() => selectedOffer && buyOffer(selectedOffer)}
-          />
-          <Column style={styles.terms}>
-            <Text variant="caption" color="muted" align="center" isCompact>
-              {`Renews ${renewalText} until you cancel it in the store.`}
-            </Text>
-            <Row gap="xl">
-              <CapsuleButton variant="link" label="Terms" onPress={() => router.push('/terms')} />
-              <CapsuleButton variant="link" label="Privacy" onPress={() => router.push('/privacy')} />
-            </Row>
-          </Column>
-        </>
       }
     >
       <ScrollContent>
@@ -155,8 +126,31 @@ export function PaywallScreen(): ReactNode {
               ))}
             </Row>
           )}
+          <BillingErrorNotice error={purchase.error} />
+          {purchase.isSuccess && !isEntitledTo(entitlement, purchase.variables) && (
+            <Notice
+              tone="success"
+              title="Plan change scheduled"
+              detail={`You keep your current plan until the store starts ${TIER_NAMES[purchase.variables.tier]}, ${purchase.variables.period}.`}
+            />
+          )}
+          <Button
+            label={isCurrentOffer ? 'Current plan' : `Buy ${TIER_NAMES[selectedTier]}`}
+            isDisabled={selectedOffer === undefined || isCurrentOffer}
+            isPending={purchase.isPending}
+            onPress={() => selectedOffer && buyOffer(selectedOffer)}
+          />
         </Column>
-        {isShortScreen && tierTable}
+        <Column style={styles.terms}>
+          <Text variant="caption" color="muted" align="center">
+            Renews {period} until you cancel it in your store account.
+          </Text>
+          <Row gap="xl">
+            <CapsuleButton variant="link" label="Terms" onPress={() => router.push('/terms')} />
+            <CapsuleButton variant="link" label="Privacy" onPress={() => router.push('/privacy')} />
+          </Row>
+        </Column>
+        {isShortScreen && <Column style={styles.trailingTable}>{tierTable}</Column>}
       </ScrollContent>
     </Screen>
   );
@@ -165,5 +159,6 @@ export function PaywallScreen(): ReactNode {
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACING.xs },
   table: { flexGrow: 1 },
-  terms: { alignItems: 'center', marginBottom: -SPACING.sm },
+  trailingTable: { paddingTop: SPACING.lg },
+  terms: { alignItems: 'center', marginBottom: -SPACING.xl },
 });
